@@ -1,0 +1,4 @@
+import generatedIndex from "./generated/index.json";
+import type { CatalogueIndex } from "./types/catalogue";
+
+export const catalogueIndex: CatalogueIndex = generatedIndex;

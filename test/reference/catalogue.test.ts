@@ -1,0 +1,93 @@
+import mapValues from "lodash/mapValues";
+import { loadDataset } from "@/data/loadDataset";
+import { getArea } from "@/data/lookups/areas";
+import { getBaseItem, getItem, getItemSet, getRune, getRuneword } from "@/data/lookups/catalogue";
+import type { Runeword } from "@/data/types/catalogue";
+import type { Dataset } from "@/data/types/dataset";
+import { catalogueReference, expandByRuleset, totalCases } from "./catalogueCases";
+
+const ACCESSORY_SLOTS = ["amulet", "ring", "charm", "jewel"];
+
+function getStatTexts(stats: Runeword["stats"]) {
+	return mapValues(stats, (lines) => lines?.map((line) => line.text));
+}
+
+function calculateTotals(dataset: Dataset): Record<string, unknown> {
+	const uniqueItems = dataset.items.filter((item) => item.kind === "unique");
+	return {
+		uniqueItems: uniqueItems.length,
+		grailUniqueItems: uniqueItems.filter((item) => item.inGrail).length,
+		setItems: dataset.items.filter((item) => item.kind === "set").length,
+		sets: dataset.sets.length,
+		runewords: dataset.runewords.length,
+		ladderOnlyRunewords: dataset.runewords
+			.filter((runeword) => runeword.ladderOnly)
+			.map((runeword) => runeword.name)
+			.sort(),
+		runes: dataset.runes.length,
+		baseItems: dataset.baseItems.filter(({ slot }) => !ACCESSORY_SLOTS.includes(slot)).length,
+		areas: dataset.areas.length,
+		hellLevel85AreaIds: dataset.areas
+			.filter((area) => area.levels.hell === 85)
+			.map((area) => area.id),
+	};
+}
+
+it.each(totalCases)("$ruleset total of $name", ({ ruleset, name, expected }) => {
+	expect(calculateTotals(loadDataset(ruleset))[name]).toEqual(expected);
+});
+
+it.each(expandByRuleset(catalogueReference.runes))(
+	"$ruleset rune $expected.name",
+	({ ruleset, expected }) => {
+		const rune = getRune(loadDataset(ruleset), expected.code);
+
+		expect({ ...rune, stats: getStatTexts(rune.stats) }).toMatchObject(expected);
+	},
+);
+
+it.each(expandByRuleset(catalogueReference.runewords))(
+	"$ruleset runeword $expected.name",
+	({ ruleset, expected }) => {
+		const dataset = loadDataset(ruleset);
+		const runeword = getRuneword(dataset, expected.id);
+
+		expect({
+			...runeword,
+			runes: runeword.runes.map((code) => getRune(dataset, code).name),
+			baseItemCount: runeword.baseCodes.length,
+			stats: getStatTexts(runeword.stats),
+		}).toMatchObject({ ...expected, baseItemCount: expected.baseItemCount[ruleset] });
+	},
+);
+
+it.each(expandByRuleset(catalogueReference.items))(
+	"$ruleset item $expected.name",
+	({ ruleset, expected }) => {
+		const dataset = loadDataset(ruleset);
+		const item = getItem(dataset, expected.id);
+
+		expect({ ...item, baseName: getBaseItem(dataset, item.baseCode).name }).toMatchObject(expected);
+	},
+);
+
+it.each(expandByRuleset(catalogueReference.sets))(
+	"$ruleset set $expected.name",
+	({ ruleset, expected }) => {
+		expect(getItemSet(loadDataset(ruleset), expected.name)).toEqual(expected);
+	},
+);
+
+it.each(expandByRuleset(catalogueReference.baseItems))(
+	"$ruleset base item $expected.name",
+	({ ruleset, expected }) => {
+		expect(getBaseItem(loadDataset(ruleset), expected.code)).toMatchObject(expected);
+	},
+);
+
+it.each(expandByRuleset(catalogueReference.areas))(
+	"$ruleset area $expected.name",
+	({ ruleset, expected }) => {
+		expect(getArea(loadDataset(ruleset), expected.id)).toMatchObject(expected);
+	},
+);

@@ -1,4 +1,12 @@
-import type { BaseCategory, Slot, Tier } from "./types/catalogue";
+import {
+	ACCESSORY_SLOTS,
+	type BaseCategory,
+	type BaseItem,
+	type Slot,
+	type SocketSlot,
+	type Tier,
+} from "./types/catalogue";
+import type { MiscCategory, MonsterVariant, Quality } from "./types/drops";
 import type { Difficulty, Ruleset } from "./types/game";
 
 export const RULESET_LABELS: Record<Ruleset, string> = {
@@ -67,4 +75,51 @@ export const BASE_CATEGORY_LABELS: Record<BaseCategory, string> = {
 	ring: "Ring",
 	charm: "Charm",
 	jewel: "Jewel",
+};
+
+export const MISC_CATEGORY_LABELS: Record<MiscCategory, string> = {
+	rune: "Rune",
+	key: "Key",
+	essence: "Essence",
+	organ: "Organ",
+	shard: "Worldstone shard",
+	statue: "Ancient statue",
+	gem: "Gem",
+	skull: "Gem",
+	potion: "Potion",
+	scroll: "Scroll",
+	quiver: "Ammunition",
+};
+
+export const MONSTER_VARIANT_LABELS: Record<MonsterVariant, string> = {
+	normal: "Normal",
+	champion: "Champion",
+	unique: "Unique",
+	minion: "Minion",
+	boss: "Boss",
+};
+
+export const QUALITY_LABELS: Record<Quality, string> = {
+	unique: "Unique",
+	set: "Set",
+	rare: "Rare",
+	magic: "Magic",
+	superior: "Superior",
+	normal: "Normal",
+	low: "Low quality",
+};
+
+/** Returns "Elite helm", or only the category for a base without tiers, such as a ring. */
+export function formatBaseType({ category, slot, tier }: BaseItem): string {
+	const categoryLabel = BASE_CATEGORY_LABELS[category];
+	return ACCESSORY_SLOTS.includes(slot)
+		? categoryLabel
+		: `${TIER_LABELS[tier]} ${categoryLabel.toLowerCase()}`;
+}
+
+export const SOCKET_SLOT_LABELS: Record<SocketSlot, string> = {
+	weapon: "In a weapon",
+	armor: "In body armor",
+	helm: "In a helm",
+	shield: "In a shield",
 };

@@ -15,6 +15,9 @@ export const SLOTS = [
 ] as const;
 export type Slot = (typeof SLOTS)[number];
 
+/** The slots whose bases have no tiers. */
+export const ACCESSORY_SLOTS: Slot[] = ["amulet", "ring", "charm", "jewel"];
+
 /** The slots whose items can have sockets. */
 export const SOCKET_SLOTS = ["weapon", "armor", "helm", "shield"] as const;
 export type SocketSlot = (typeof SOCKET_SLOTS)[number];

@@ -8,3 +8,17 @@ export function runToCompletion<Result>(task: IncrementalTask<Result>): Result {
 	}
 	return step.value;
 }
+
+/** Runs `task` as the part of a larger task that spans `startProgress` to `endProgress`. */
+export function* runSubtask<Result>(
+	task: IncrementalTask<Result>,
+	startProgress: number,
+	endProgress: number,
+): IncrementalTask<Result> {
+	let step = task.next();
+	while (!step.done) {
+		yield startProgress + step.value * (endProgress - startProgress);
+		step = task.next();
+	}
+	return step.value;
+}

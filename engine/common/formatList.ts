@@ -1,0 +1,6 @@
+/** Returns "a, b and c". Hermes has no `Intl.ListFormat`. */
+export function formatList(items: string[]): string {
+	const leadingText = items.slice(0, -1).join(", ");
+	const lastItem = items.at(-1) ?? "";
+	return leadingText === "" ? lastItem : `${leadingText} and ${lastItem}`;
+}

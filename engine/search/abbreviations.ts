@@ -1,0 +1,78 @@
+/** Players' shorthand, and the normalized text that it stands for. */
+export const ABBREVIATIONS = new Map(
+	Object.entries({
+		// Runewords
+		botd: "breath of the dying",
+		coh: "chains of honor",
+		cta: "call to arms",
+		hoj: "hand of justice",
+		hoto: "heart of the oak",
+		lw: "last wish",
+		vor: "voice of reason",
+		// Items and sets
+		andys: "andariels visage",
+		anni: "annihilus",
+		bk: "bul kathos",
+		bkwb: "bul kathos wedding band",
+		coa: "crown of ages",
+		dweb: "deaths web",
+		gface: "guillaumes face",
+		hoz: "herald of zakarum",
+		ik: "immortal king",
+		loh: "laying of hands",
+		soe: "string of ears",
+		soj: "stone of jordan",
+		ss: "stormshield",
+		tgods: "thundergods vigor",
+		wf: "windforce",
+		wt: "war traveler",
+		// Bases
+		ap: "archon plate",
+		ba: "berserker axe",
+		cv: "colossus voulge",
+		gc: "grand charm",
+		gmb: "grand matron bow",
+		pb: "phase blade",
+		sc: "small charm",
+		zerker: "berserker axe",
+		// Bonuses
+		ar: "attack rating",
+		bo: "battle orders",
+		cb: "crushing blow",
+		cbf: "cannot be frozen",
+		ctc: "chance to cast",
+		dr: "physical damage received reduced",
+		ds: "deadly strike",
+		ed: "enhanced damage",
+		fbr: "faster block rate",
+		fcr: "faster cast rate",
+		fhr: "faster hit recovery",
+		frw: "faster run walk",
+		gf: "extra gold",
+		ias: "increased attack speed",
+		itd: "ignore targets defense",
+		ll: "life stolen",
+		mf: "better chance of getting magic items",
+		ml: "mana stolen",
+		ow: "open wounds",
+		pmh: "prevent monster heal",
+		// Monsters and areas
+		andy: "andariel",
+		cs: "chaos sanctuary",
+		dclone: "diablo clone",
+		lk: "lower kurast",
+		wsk: "worldstone keep",
+	}),
+);
+
+/** Players' names for bonuses that the game words differently, and the abbreviation of each. */
+export const PHRASE_ABBREVIATIONS = new Map(
+	Object.entries({
+		"magic find": "mf",
+		"gold find": "gf",
+		"life leech": "ll",
+		"life steal": "ll",
+		"mana leech": "ml",
+		"mana steal": "ml",
+	}),
+);

@@ -1,0 +1,93 @@
+import sortBy from "lodash/sortBy";
+import uniq from "lodash/uniq";
+import { BASE_CATEGORY_LABELS } from "@/data/labels";
+import { getRune } from "@/data/lookups/catalogue";
+import type { BaseCategory, Runeword } from "@/data/types/catalogue";
+import type { Dataset } from "@/data/types/dataset";
+import { CHARACTER_LEVEL_RANGE } from "@/data/types/game";
+import { getRangeError, type FieldErrors } from "../common/fieldErrors";
+import { createSearch } from "../search/createSearch";
+import { isMakeable, type RuneCounts } from "./runeCounts";
+import { getFittingBases } from "./runewordBases";
+
+export type RunewordSort = "level" | "name";
+
+/** Null and false mean that a filter is off. */
+export interface RunewordFilters {
+	baseCategory: BaseCategory | null;
+	sockets: number | null;
+	runeCode: string | null;
+	maxLevel: number | null;
+	isLadderOnly: boolean;
+	isMakeableOnly: boolean;
+	isFavouritesOnly: boolean;
+}
+
+interface RunewordQuery {
+	searchText: string;
+	filters: RunewordFilters;
+	sort: RunewordSort;
+	runeCounts: RuneCounts;
+	favouriteIds: string[];
+}
+
+export const NO_RUNEWORD_FILTERS: RunewordFilters = {
+	baseCategory: null,
+	sockets: null,
+	runeCode: null,
+	maxLevel: null,
+	isLadderOnly: false,
+	isMakeableOnly: false,
+	isFavouritesOnly: false,
+};
+
+export function validateRunewordFilters({
+	maxLevel,
+}: RunewordFilters): FieldErrors<RunewordFilters> {
+	return { maxLevel: getRangeError(maxLevel, CHARACTER_LEVEL_RANGE, "a level") };
+}
+
+export const searchRunes = createSearch(
+	(dataset: Dataset) => dataset.runes,
+	({ name }) => ({ name }),
+);
+
+const searchRunewords = createSearch(
+	(dataset: Dataset) => dataset.runewords,
+	(runeword, dataset) => {
+		const fittingBases = getFittingBases(dataset, runeword);
+		return {
+			name: runeword.name,
+			keywords: [
+				...runeword.aliases,
+				...runeword.runes.map((code) => getRune(dataset, code).name),
+				...runeword.bases,
+				...uniq(fittingBases.map(({ category }) => BASE_CATEGORY_LABELS[category])),
+			],
+			details: Object.values(runeword.stats).flatMap((lines) => lines.map(({ text }) => text)),
+			fallbackKeywords: fittingBases.map(({ name }) => name),
+		};
+	},
+);
+
+/** Search results are ordered by relevance, so `sort` applies only without `searchText`. */
+export function filterRunewords(dataset: Dataset, query: RunewordQuery): Runeword[] {
+	const { searchText, filters, sort, runeCounts, favouriteIds } = query;
+	const categoryCodes = new Set(
+		dataset.baseItems
+			.filter(({ category }) => category === filters.baseCategory)
+			.map(({ code }) => code),
+	);
+	const runewords = searchRunewords(dataset, searchText).filter(
+		(runeword) =>
+			(filters.baseCategory === null ||
+				runeword.baseCodes.some((code) => categoryCodes.has(code))) &&
+			(filters.sockets === null || runeword.sockets === filters.sockets) &&
+			(filters.runeCode === null || runeword.runes.includes(filters.runeCode)) &&
+			(filters.maxLevel === null || runeword.reqLevel <= filters.maxLevel) &&
+			(!filters.isLadderOnly || runeword.ladderOnly) &&
+			(!filters.isMakeableOnly || isMakeable(runeword, runeCounts)) &&
+			(!filters.isFavouritesOnly || favouriteIds.includes(runeword.id)),
+	);
+	return sort === "name" && searchText === "" ? sortBy(runewords, ({ name }) => name) : runewords;
+}

@@ -1,5 +1,4 @@
 import { getArea, getAreaId } from "@/data/lookups/areas";
-import { memoizeByReference } from "@/data/memoizeByReference";
 import type { Area } from "@/data/types/areas";
 import type { Dataset } from "@/data/types/dataset";
 import { MONSTER_VARIANTS, type AreaSpawns } from "@/data/types/drops";
@@ -11,10 +10,15 @@ export function listSpawnSources({ areaId, difficulty, monsterIds }: AreaSpawns)
 	);
 }
 
-/** Lists every source, ordered by difficulty, area and variant. */
-export const listDropSources = memoizeByReference((dataset: Dataset) =>
-	dataset.spawns.flatMap(listSpawnSources),
-);
+/** Lists the sources of one monster, ordered by difficulty, area and variant. */
+export function listMonsterSources(dataset: Dataset, monsterId: string): DropSource[] {
+	return dataset.spawns
+		.filter(({ monsterIds }) =>
+			MONSTER_VARIANTS.some((variant) => monsterIds[variant]?.includes(monsterId)),
+		)
+		.flatMap(listSpawnSources)
+		.filter((source) => source.monsterId === monsterId);
+}
 
 /** Returns null for a monster that can appear anywhere. */
 export function getSourceArea(
@@ -22,4 +26,8 @@ export function getSourceArea(
 	{ areaId }: Pick<DropSource, "areaId">,
 ): Area | null {
 	return areaId === null ? null : getArea(dataset, getAreaId(areaId));
+}
+
+export function getSourceAreaName(dataset: Dataset, source: Pick<DropSource, "areaId">): string {
+	return getSourceArea(dataset, source)?.name ?? "Anywhere";
 }

@@ -4,7 +4,7 @@ import type { IncrementalTask } from "@/engine/common/incrementalTask";
 import { getDropTarget } from "../calculateDropChance";
 import { createEvaluator } from "../evaluator/createEvaluator";
 import type { DropSettings } from "../types";
-import { getSourceGroups, type SourceGroup, type SourceKind } from "./sourceGroups";
+import { getSourceGroups, SOURCE_KINDS, type SourceGroup, type SourceKind } from "./sourceGroups";
 
 const GROUPS_PER_YIELD = 16;
 
@@ -25,6 +25,11 @@ export const DEFAULT_SOURCE_FILTERS: SourceFilters = {
 	kinds: ["boss", "superUnique"],
 	difficulty: null,
 	includesEvents: false,
+};
+
+export const ALL_SOURCE_FILTERS: SourceFilters = {
+	...DEFAULT_SOURCE_FILTERS,
+	kinds: [...SOURCE_KINDS],
 };
 
 /** `rows` must be sorted by chance and, within one chance, by category. */

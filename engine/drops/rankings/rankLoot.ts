@@ -4,6 +4,7 @@ import { getDropTarget } from "../calculateDropChance";
 import { createEvaluator } from "../evaluator/createEvaluator";
 import { resolveKill } from "../rules/resolveKill";
 import type { DropSettings, DropSource } from "../types";
+import type { SourceGroup } from "./sourceGroups";
 
 export interface LootChance {
 	itemId: string;
@@ -28,4 +29,14 @@ export function* rankLoot(
 	return rows
 		.filter(({ chance }) => chance > 0)
 		.sort((first, second) => second.chance - first.chance);
+}
+
+/** Ranks the loot of a group from a ranking of sources, which never has quest drops. */
+export function rankGroupLoot(
+	dataset: Dataset,
+	group: SourceGroup,
+	itemIds: string[],
+	settings: DropSettings,
+): IncrementalTask<LootChance[]> {
+	return rankLoot(dataset, group.sources[0], itemIds, { ...settings, questDrop: false });
 }

@@ -1,12 +1,15 @@
 import mapValues from "lodash/mapValues";
+import pickBy from "lodash/pickBy";
 import { loadDataset } from "@/data/loadDataset";
 import { getArea } from "@/data/lookups/areas";
 import { getBaseItem, getItem, getItemSet, getRune, getRuneword } from "@/data/lookups/catalogue";
-import type { Runeword } from "@/data/types/catalogue";
+import { ACCESSORY_SLOTS, type Runeword } from "@/data/types/catalogue";
 import type { Dataset } from "@/data/types/dataset";
+import { importTrackerFinds } from "@/engine/backup/importTrackerFinds";
+import { readTrackerFinds } from "@/engine/backup/readTrackerFinds";
+import { parseJson } from "@/engine/common/parseJson";
 import { catalogueReference, expandByRuleset, totalCases } from "./catalogueCases";
-
-const ACCESSORY_SLOTS = ["amulet", "ring", "charm", "jewel"];
+import { readReferenceFile } from "./referenceFiles";
 
 function getStatTexts(stats: Runeword["stats"]) {
 	return mapValues(stats, (lines) => lines?.map((line) => line.text));
@@ -91,3 +94,19 @@ it.each(expandByRuleset(catalogueReference.areas))(
 		expect(getArea(loadDataset(ruleset), expected.id)).toMatchObject(expected);
 	},
 );
+
+it("imports the sample file of another tracker", () => {
+	const { file, foundIds, ...expected } = catalogueReference.grailImport;
+
+	const finds = readTrackerFinds(parseJson(readReferenceFile(file))) ?? [];
+	const { addedEntries, skippedNames } = importTrackerFinds({}, finds);
+
+	const addedIds = Object.keys(addedEntries);
+	expect(new Set(addedIds)).toEqual(new Set(foundIds));
+	expect({
+		foundUniqueCount: addedIds.filter((id) => id.startsWith("unique-")).length,
+		foundSetCount: addedIds.filter((id) => id.startsWith("set-")).length,
+		notes: pickBy(mapValues(addedEntries, ({ note }) => note)),
+		skippedNames,
+	}).toEqual(expected);
+});

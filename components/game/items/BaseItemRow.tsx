@@ -1,0 +1,29 @@
+import compact from "lodash/compact";
+import type { ReactElement } from "react";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { formatBaseType } from "@/data/labels";
+import type { BaseItem } from "@/data/types/catalogue";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+
+interface BaseItemRowProps {
+	baseItem: BaseItem;
+}
+
+export function BaseItemRow({ baseItem }: BaseItemRowProps): ReactElement {
+	const navigation = useAppNavigation();
+	const { code, name, category, reqStrength, reqDexterity } = baseItem;
+	const details = compact([
+		formatBaseType(baseItem),
+		reqStrength > 0 && `${reqStrength} str`,
+		reqDexterity > 0 && `${reqDexterity} dex`,
+	]);
+	return (
+		<ListRow
+			leading={<IconTile icon={category} />}
+			title={name}
+			subtitle={details.join(" · ")}
+			onPress={() => navigation.push("BaseItemDetail", { baseCode: code })}
+		/>
+	);
+}

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "./AppText";
+import { Column, Row } from "./Stack";
+
+interface PanelHeadlineProps {
+	value: string;
+	caption: string;
+	/** Smaller figures at the trailing edge, such as a `TrailingFigure`. */
+	children?: ReactNode;
+}
+
+/** The main figure of a `Panel`. */
+export function PanelHeadline({ value, caption, children }: PanelHeadlineProps): ReactElement {
+	return (
+		<Row gap="sm" align="flex-end" justify="space-between" canWrap>
+			<Column style={styles.mainFigure}>
+				<AppText variant="display" isTabular testID="headline" aria-live="polite">
+					{value}
+				</AppText>
+				<AppText variant="detail">{caption}</AppText>
+			</Column>
+			<Column align="flex-end">{children}</Column>
+		</Row>
+	);
+}
+
+const styles = StyleSheet.create({
+	mainFigure: { flexShrink: 1 },
+});

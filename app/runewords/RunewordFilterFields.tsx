@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { CheckboxRow } from "@/components/ui/CheckboxRow";
+import { ChipSelect } from "@/components/ui/ChipSelect";
+import { FieldErrorList } from "@/components/ui/FieldErrorList";
+import { Grid } from "@/components/ui/Grid";
+import { NumberField } from "@/components/ui/NumberField";
+import { createOptions } from "@/components/ui/options";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { SegmentedField } from "@/components/ui/SegmentedField";
+import { BASE_CATEGORY_LABELS } from "@/data/labels";
+import type { RunewordFilters } from "@/engine/runewords/filterRunewords";
+import { listSocketableCategories } from "@/engine/runewords/runewordBases";
+import { useDataset } from "@/hooks/useDataset";
+import type { ValidatedInputs } from "@/hooks/useValidatedInputs";
+import { RuneFilterField } from "./RuneFilterField";
+
+const SOCKET_OPTIONS = [
+	{ value: null, label: "Any" },
+	...[2, 3, 4, 5, 6].map((count) => ({ value: count, label: String(count) })),
+];
+
+interface RunewordFilterFieldsProps {
+	form: ValidatedInputs<RunewordFilters>;
+}
+
+export function RunewordFilterFields({ form }: RunewordFilterFieldsProps): ReactElement {
+	const dataset = useDataset();
+	const { draft, errors, updateInputs } = form;
+	return (
+		<>
+			<SegmentedField
+				label="Sockets"
+				options={SOCKET_OPTIONS}
+				value={draft.sockets}
+				onChange={(sockets) => updateInputs({ sockets })}
+			/>
+			<Grid columnCount={2}>
+				<RuneFilterField
+					runeCode={draft.runeCode}
+					onChange={(runeCode) => updateInputs({ runeCode })}
+				/>
+				<NumberField
+					label="Max required level"
+					placeholder="Any"
+					value={draft.maxLevel}
+					isInvalid={errors.maxLevel !== undefined}
+					onChange={(maxLevel) => updateInputs({ maxLevel })}
+				/>
+			</Grid>
+			<FieldErrorList messages={[errors.maxLevel]} />
+			<RowGroup>
+				<CheckboxRow
+					label="Makeable only"
+					isChecked={draft.isMakeableOnly}
+					onChange={(isMakeableOnly) => updateInputs({ isMakeableOnly })}
+				/>
+				<CheckboxRow
+					label="Ladder only"
+					isChecked={draft.isLadderOnly}
+					onChange={(isLadderOnly) => updateInputs({ isLadderOnly })}
+				/>
+			</RowGroup>
+			<ChipSelect
+				label="Base"
+				options={createOptions(listSocketableCategories(dataset), BASE_CATEGORY_LABELS)}
+				value={draft.baseCategory}
+				onChange={(baseCategory) => updateInputs({ baseCategory })}
+			/>
+		</>
+	);
+}

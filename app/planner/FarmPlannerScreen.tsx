@@ -1,0 +1,102 @@
+import { useCallback, useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+import { NoMatchingSources } from "@/components/game/drops/NoMatchingSources";
+import { RankingList } from "@/components/game/drops/RankingList";
+import { SourceFilterFields } from "@/components/game/drops/SourceFilterFields";
+import { StoredDropSettingsRow } from "@/components/game/drops/StoredDropSettingsRow";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Note } from "@/components/ui/Note";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { ScrollScreen } from "@/components/ui/ScrollScreen";
+import { Column } from "@/components/ui/Stack";
+import { TaskProgress } from "@/components/ui/TaskProgress";
+import { SCREEN_MARGIN } from "@/constants/tokens";
+import { planFarming } from "@/engine/drops/rankings/planFarming";
+import { DEFAULT_SOURCE_FILTERS, filterRanking } from "@/engine/drops/rankings/rankDropSources";
+import { listGrailItems, listMissingItemIds } from "@/engine/grail/grailProgress";
+import type { ScreenProps } from "@/hooks/useAppNavigation";
+import { useDataset } from "@/hooks/useDataset";
+import { useDropSettings } from "@/hooks/useDropSettings";
+import { useIncrementalTask } from "@/hooks/useIncrementalTask";
+import { useGrailStore } from "@/hooks/useStores";
+import { BestSourcePanel } from "./BestSourcePanel";
+import { UnavailableItemsRow } from "./UnavailableItemsRow";
+
+export function FarmPlannerScreen({ navigation }: ScreenProps<"FarmPlanner">): ReactElement {
+	const dataset = useDataset();
+	const settings = useDropSettings();
+	const missingItemIds = useGrailStore(
+		useShallow(({ entries }) => listMissingItemIds(dataset, entries)),
+	);
+	const [filters, setFilters] = useState(DEFAULT_SOURCE_FILTERS);
+	const {
+		result,
+		latestResult: plan,
+		progress,
+	} = useIncrementalTask(
+		useCallback(
+			() => planFarming(dataset, missingItemIds, settings),
+			[dataset, missingItemIds, settings],
+		),
+	);
+
+	if (missingItemIds.length === 0) {
+		return (
+			<ScrollScreen>
+				<EmptyState
+					icon="chalice"
+					title="Nothing left to farm"
+					message="You have found every unique and set item. The grail is yours."
+					action={{ label: "See your progress", onPress: () => navigation.push("GrailProgress") }}
+				/>
+			</ScrollScreen>
+		);
+	}
+
+	const rows = filterRanking(plan?.ranking ?? [], filters);
+	const hasSources = plan !== null && plan.ranking.length > 0;
+	const isGrailEmpty = missingItemIds.length === listGrailItems(dataset).length;
+
+	return (
+		<>
+			<RankingList
+				rows={rows}
+				onSelect={({ inputs }) =>
+					navigation.push("DropCalculator", { inputs, view: "lootTable", isMissingOnly: true })
+				}
+				header={
+					<Column gap="md">
+						{rows[0] && <BestSourcePanel row={rows[0]} missingItemIds={missingItemIds} />}
+						<RowGroup>
+							<StoredDropSettingsRow />
+							{plan && plan.unavailableItems.length > 0 && (
+								<UnavailableItemsRow unavailableItems={plan.unavailableItems} />
+							)}
+						</RowGroup>
+						{isGrailEmpty && (
+							<Note text="Your grail is empty, so every item counts. Tick off your finds in the Grail tab to make this plan your own." />
+						)}
+						<Note text="Chances are per kill, not per hour: a quicker run can beat a better chance." />
+						<SourceFilterFields filters={filters} onChange={setFilters} />
+					</Column>
+				}
+				emptyState={hasSources ? <NoMatchingSources onChangeFilters={setFilters} /> : undefined}
+			/>
+			{result === null && (
+				<Column style={styles.progress}>
+					<TaskProgress label="Comparing every monster with your grail…" progress={progress} />
+				</Column>
+			)}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	progress: {
+		position: "absolute",
+		left: SCREEN_MARGIN,
+		right: SCREEN_MARGIN,
+		bottom: SCREEN_MARGIN,
+	},
+});

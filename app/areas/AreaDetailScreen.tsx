@@ -1,0 +1,3 @@
+export function AreaDetailScreen(): null {
+	return null;
+}

@@ -1,0 +1,3 @@
+export function AreaListScreen(): null {
+	return null;
+}

@@ -1,0 +1,3 @@
+export function BreakpointsScreen(): null {
+	return null;
+}

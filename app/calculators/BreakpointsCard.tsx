@@ -1,0 +1,3 @@
+export function BreakpointsCard(): null {
+	return null;
+}

@@ -1,0 +1,3 @@
+export function MercenariesScreen(): null {
+	return null;
+}

@@ -1,0 +1,3 @@
+export function MercenaryRunewordsScreen(): null {
+	return null;
+}

@@ -1,0 +1,3 @@
+export function CubeRecipesScreen(): null {
+	return null;
+}

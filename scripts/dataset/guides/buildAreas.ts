@@ -1,7 +1,7 @@
 import sortBy from "lodash/sortBy";
 import uniqBy from "lodash/uniqBy";
-import { DAMAGE_TYPES, type Area, type DamageType } from "@/data/types/areas";
 import { getAreaId } from "@/data/lookups/areas";
+import { DAMAGE_TYPES, type Area, type DamageType } from "@/data/types/areas";
 import dropFacts from "../facts/monster-locations.json";
 import stringOverrides from "../facts/string-overrides.json";
 import type { GameTables } from "../tables/gameTables";

@@ -5,18 +5,27 @@ export interface Disclosure {
 	isOpen: boolean;
 	onOpen: () => void;
 	onClose: () => void;
+	onToggle: () => void;
 }
 
-/** The open state of a sheet. */
+/** The open state of a sheet or of a section that expands. */
 export function useDisclosure(): Disclosure {
 	const [isOpen, setIsOpen] = useState(false);
+
+	function openContent(): void {
+		// Otherwise iOS brings back the screen's keyboard when a sheet closes.
+		Keyboard.dismiss();
+		setIsOpen(true);
+	}
+
+	function closeContent(): void {
+		setIsOpen(false);
+	}
+
 	return {
 		isOpen,
-		onOpen: () => {
-			// Otherwise iOS brings back the screen's keyboard when the sheet closes.
-			Keyboard.dismiss();
-			setIsOpen(true);
-		},
-		onClose: () => setIsOpen(false),
+		onOpen: openContent,
+		onClose: closeContent,
+		onToggle: isOpen ? closeContent : openContent,
 	};
 }

@@ -21,6 +21,7 @@ import { useIncrementalTask } from "@/hooks/useIncrementalTask";
 import { useSearchText } from "@/hooks/useSearchText";
 import { useGrailStore } from "@/hooks/useStores";
 import { LootRow } from "./LootRow";
+import { MonsterPickerRow } from "./MonsterPickerRow";
 import { SourceSummaryRow } from "./SourceSummaryRow";
 import type { DropFormProps } from "./useDropForm";
 
@@ -78,6 +79,7 @@ export function LootTableView({ form, startsMissingOnly }: LootTableViewProps): 
 				header={
 					<Column gap="sm">
 						<RowGroup>
+							<MonsterPickerRow form={form} />
 							<SourceSummaryRow form={form} />
 							<DropSettingsRow
 								inputs={validInputs}

@@ -1,41 +1,40 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import Flame from "lucide-react-native/icons/flame";
 import type { ReactElement } from "react";
-import { MonsterTile } from "@/components/game/drops/MonsterTile";
-import { Button } from "@/components/ui/Button";
+import { StyleSheet } from "react-native";
+import { Icon } from "@/components/ui/Icon";
+import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
-import { RowGroup } from "@/components/ui/RowGroup";
-import { Sheet } from "@/components/ui/Sheet";
-import { SheetBody } from "@/components/ui/SheetBody";
+import { Column } from "@/components/ui/Stack";
+import { SPACING } from "@/constants/tokens";
 import { DIFFICULTY_LABELS, MONSTER_VARIANT_LABELS } from "@/data/labels";
-import { getMonster } from "@/data/lookups/drops";
-import { getSourceAreaName } from "@/engine/drops/dropSources";
-import { useDataset } from "@/hooks/useDataset";
 import { useDisclosure } from "@/hooks/useDisclosure";
-import { MonsterPickerRow } from "./MonsterPickerRow";
 import { SourceFields } from "./SourceFields";
 import type { DropFormProps } from "./useDropForm";
 
-/** Sums up the chosen source in one row, and opens a sheet with its fields. */
+/** Sums up the difficulty and variant in one row, which expands to their fields. */
 export function SourceSummaryRow({ form }: DropFormProps): ReactElement {
-	const dataset = useDataset();
-	const sheet = useDisclosure();
-	const { monsterId, difficulty, variant } = form.draft;
+	const { isOpen, onToggle } = useDisclosure();
+	const { difficulty, variant } = form.draft;
 	return (
 		<>
 			<ListRow
-				leading={<MonsterTile monsterId={monsterId} />}
-				fieldLabel="Source"
-				title={getMonster(dataset, monsterId).name}
-				subtitle={`${DIFFICULTY_LABELS[difficulty]} · ${MONSTER_VARIANT_LABELS[variant]} · ${getSourceAreaName(dataset, form.draft)}`}
-				onPress={sheet.onOpen}
+				leading={<IconTile icon={Flame} color="orange" />}
+				fieldLabel="Difficulty and variant"
+				title={`${DIFFICULTY_LABELS[difficulty]} · ${MONSTER_VARIANT_LABELS[variant]}`}
+				trailing={<Icon source={isOpen ? ChevronUp : ChevronDown} color="muted" />}
+				onPress={onToggle}
 			/>
-			<Sheet control={sheet} title="Monster">
-				<SheetBody actions={<Button label="Done" isFlexible onPress={sheet.onClose} />}>
-					<RowGroup>
-						<MonsterPickerRow form={form} />
-					</RowGroup>
+			{isOpen && (
+				<Column gap="sm" style={styles.fields}>
 					<SourceFields form={form} />
-				</SheetBody>
-			</Sheet>
+				</Column>
+			)}
 		</>
 	);
 }
+
+const styles = StyleSheet.create({
+	fields: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+});

@@ -1,18 +1,22 @@
 import type { ReactElement } from "react";
+import { RuneStone } from "@/components/game/runes/RuneStone";
 import { CheckboxRow } from "@/components/ui/CheckboxRow";
 import { ChipSelect } from "@/components/ui/ChipSelect";
 import { FieldErrorList } from "@/components/ui/FieldErrorList";
 import { Grid } from "@/components/ui/Grid";
 import { NumberField } from "@/components/ui/NumberField";
 import { createOptions } from "@/components/ui/options";
+import { PickerField } from "@/components/ui/PickerField";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SegmentedField } from "@/components/ui/SegmentedField";
 import { BASE_CATEGORY_LABELS } from "@/data/labels";
+import { getRune } from "@/data/lookups/catalogue";
 import type { RunewordFilters } from "@/engine/runewords/filterRunewords";
 import { listSocketableCategories } from "@/engine/runewords/runewordBases";
 import { useDataset } from "@/hooks/useDataset";
+import { useDisclosure } from "@/hooks/useDisclosure";
 import type { ValidatedInputs } from "@/hooks/useValidatedInputs";
-import { RuneFilterField } from "./RuneFilterField";
+import { RuneOptions } from "./RuneOptions";
 
 const SOCKET_OPTIONS = [
 	{ value: null, label: "Any" },
@@ -26,6 +30,14 @@ interface RunewordFilterFieldsProps {
 export function RunewordFilterFields({ form }: RunewordFilterFieldsProps): ReactElement {
 	const dataset = useDataset();
 	const { draft, errors, updateInputs } = form;
+	const runePicker = useDisclosure();
+	const selectedRune = draft.runeCode === null ? null : getRune(dataset, draft.runeCode);
+
+	function selectRune(runeCode: string | null): void {
+		runePicker.onClose();
+		updateInputs({ runeCode });
+	}
+
 	return (
 		<>
 			<SegmentedField
@@ -35,9 +47,11 @@ export function RunewordFilterFields({ form }: RunewordFilterFieldsProps): React
 				onChange={(sockets) => updateInputs({ sockets })}
 			/>
 			<Grid columnCount={2}>
-				<RuneFilterField
-					runeCode={draft.runeCode}
-					onChange={(runeCode) => updateInputs({ runeCode })}
+				<PickerField
+					label="Contains rune"
+					valueText={selectedRune?.name ?? "Any"}
+					leading={selectedRune && <RuneStone rune={selectedRune} />}
+					onPress={runePicker.onToggle}
 				/>
 				<NumberField
 					label="Max required level"
@@ -48,6 +62,7 @@ export function RunewordFilterFields({ form }: RunewordFilterFieldsProps): React
 				/>
 			</Grid>
 			<FieldErrorList messages={[errors.maxLevel]} />
+			{runePicker.isOpen && <RuneOptions selectedCode={draft.runeCode} onSelect={selectRune} />}
 			<RowGroup>
 				<CheckboxRow
 					label="Makeable only"

@@ -43,6 +43,8 @@ export function FormScrollView({
 	return (
 		<ScrollView
 			ref={scrollRef}
+			// A hardware keyboard can then scroll content that has no control of its own.
+			focusable
 			keyboardShouldPersistTaps="handled"
 			onScrollBeginDrag={() => Keyboard.dismiss()}
 			scrollEventThrottle={16}

@@ -47,11 +47,6 @@ export function validateRunewordFilters({
 	return { maxLevel: getRangeError(maxLevel, CHARACTER_LEVEL_RANGE, "a level") };
 }
 
-export const searchRunes = createSearch(
-	(dataset: Dataset) => dataset.runes,
-	({ name }) => ({ name }),
-);
-
 const searchRunewords = createSearch(
 	(dataset: Dataset) => dataset.runewords,
 	(runeword, dataset) => {

@@ -31,7 +31,7 @@ export function FoundDateField({ value, onChange }: FoundDateFieldProps): ReactE
 				label="Found on"
 				valueText={value === null ? "No date" : formatDate(value, "long")}
 				leading={<Icon source={Calendar} />}
-				onPress={picker.isOpen ? picker.onClose : picker.onOpen}
+				onPress={picker.onToggle}
 			/>
 			{picker.isOpen && (
 				<DatePicker

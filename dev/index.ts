@@ -4,7 +4,12 @@ import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { Platform } from "react-native";
 import { createBrowserServices } from "./createBrowserServices";
+import { preserveCoveredScreenLayout } from "./preserveCoveredScreenLayout";
 
-const services = Platform.OS === "web" ? createBrowserServices() : deviceServices;
+const isBrowser = Platform.OS === "web";
+const services = isBrowser ? createBrowserServices() : deviceServices;
 
+if (isBrowser) {
+	preserveCoveredScreenLayout();
+}
 registerRootComponent(() => createElement(Root, { services }));

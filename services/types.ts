@@ -19,7 +19,7 @@ export interface FileService {
 	pickFile: () => Promise<PickedFile | null>;
 }
 
-export interface Haptics {
+interface Haptics {
 	playLightImpact: () => void;
 }
 

@@ -6,7 +6,7 @@ export const { find: findRune, get: getRune } = createLookup(
 	(rune) => rune.code,
 );
 
-export const { find: findRuneword, get: getRuneword } = createLookup(
+export const { get: getRuneword } = createLookup(
 	"runeword",
 	(dataset) => dataset.runewords,
 	(runeword) => runeword.id,

@@ -1,6 +1,6 @@
 import { createLookup } from "./createLookup";
 
-export const { find: findMonster, get: getMonster } = createLookup(
+export const { get: getMonster } = createLookup(
 	"monster",
 	(dataset) => dataset.monsters,
 	(monster) => monster.id,

@@ -1,14 +1,6 @@
 /** A calculation that can be paused. It yields the completed fraction, from 0 to 1. */
 export type IncrementalTask<Result> = Generator<number, Result, undefined>;
 
-export function runToCompletion<Result>(task: IncrementalTask<Result>): Result {
-	let step = task.next();
-	while (!step.done) {
-		step = task.next();
-	}
-	return step.value;
-}
-
 /** Runs `task` as the part of a larger task that spans `startProgress` to `endProgress`. */
 export function* runSubtask<Result>(
 	task: IncrementalTask<Result>,

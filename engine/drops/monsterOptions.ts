@@ -10,7 +10,7 @@ import { moveIdsToFront } from "../common/moveIdsToFront";
 import { createSearch } from "../search/createSearch";
 import { getSourceAreaName } from "./dropSources";
 
-export interface MonsterOption {
+interface MonsterOption {
 	id: string;
 	name: string;
 	kind: MonsterKind;

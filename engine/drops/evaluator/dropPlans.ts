@@ -18,7 +18,7 @@ import { findBasePool, type BasePool } from "./basePools";
 // One ranking uses up to 7 contexts: 3 difficulties, terrorized or not, and heralds.
 const MAX_CACHED_COMPILERS = 16;
 
-export interface PoolOutcome {
+interface PoolOutcome {
 	chance: number;
 	pool: BasePool;
 	qualityRatios: QualityRatios;

@@ -104,3 +104,10 @@ export async function scrollToText(page: Page, text: string): Promise<void> {
 		element.scrollIntoView({ block: "start" }),
 	);
 }
+
+export async function goBack(page: Page): Promise<void> {
+	await page
+		.getByRole("link", { name: /back$/ })
+		.or(page.getByRole("button", { name: /back$/ }))
+		.click();
+}

@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import {
 	enterSearch,
 	getCheckbox,
@@ -9,6 +10,17 @@ import {
 	selectOption,
 } from "../actions";
 import type { ScreenState } from "./screenState";
+
+/** Drops the timeouts without a delay, which is how a calculation schedules its next time slice. */
+function suspendTimeSlices(page: Page): Promise<void> {
+	return page.evaluate(() => {
+		const scheduleTimeout = window.setTimeout.bind(window);
+		Object.assign(window, {
+			setTimeout: (handler: TimerHandler, delayMs?: number) =>
+				delayMs === undefined ? 0 : scheduleTimeout(handler, delayMs),
+		});
+	});
+}
 
 export const DROP_STATES: ScreenState[] = [
 	{
@@ -168,7 +180,7 @@ export const DROP_STATES: ScreenState[] = [
 		navigate: async (page) => {
 			await openScreen(page, "Calculators", "Drop calculator");
 			await selectOption(page, "Loot table");
-			await pressButton(page, "Source:");
+			await pressButton(page, "Difficulty and variant:");
 		},
 	},
 	{
@@ -188,8 +200,7 @@ export const DROP_STATES: ScreenState[] = [
 		isInProgress: true,
 		navigate: async (page) => {
 			await openTab(page, "Calculators");
-			await page.clock.install();
-			await page.clock.pauseAt(Date.now() + 60_000);
+			await suspendTimeSlices(page);
 			await pressButton(page, "Farm planner");
 		},
 	},

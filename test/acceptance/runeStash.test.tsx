@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { EL, THUL, TIR } from "../gameIds";
 import { renderAppWithData, restartApp } from "../renderApp";
 import {
 	flushPendingWork,
@@ -47,7 +48,7 @@ it("names the rune that a three-rune runeword lacks (acceptance 3)", async () =>
 });
 
 it("shows the upgrade and its gem for a runeword that cubing reaches", async () => {
-	await openStash({ r03: 1, r10: 3 });
+	await openStash({ [TIR]: 1, [THUL]: 3 });
 
 	await selectOption("Runewords");
 
@@ -66,7 +67,7 @@ it.each([
 	{ count: 0, buttonName: "Decrease El" },
 	{ count: 99, buttonName: "Increase El" },
 ])("disables $buttonName at $count", async ({ count, buttonName }) => {
-	await openStash({ r01: count });
+	await openStash({ [EL]: count });
 
 	expect(screen.getByLabelText(buttonName)).toBeDisabled();
 });
@@ -107,7 +108,7 @@ it.each([
 ])(
 	"leaves a count of $expectedCount after Reset and $buttonName",
 	async ({ buttonName, expectedCount }) => {
-		await openStash({ r01: 5 });
+		await openStash({ [EL]: 5 });
 
 		await pressButton("Reset");
 		await pressButton(buttonName);

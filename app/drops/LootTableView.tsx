@@ -1,11 +1,9 @@
 import xor from "lodash/xor";
 import { useCallback, useState, type ReactElement } from "react";
-import { DropSettingsRow } from "@/components/game/drops/DropSettingsRow";
 import { Chip } from "@/components/ui/Chip";
 import { ChipScroller } from "@/components/ui/ChipScroller";
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { Option } from "@/components/ui/options";
-import { RowGroup } from "@/components/ui/RowGroup";
 import { SearchBar } from "@/components/ui/SearchBar";
 import { createCountedSection, SectionedList } from "@/components/ui/SectionedList";
 import { Column } from "@/components/ui/Stack";
@@ -15,14 +13,12 @@ import { getDropSettings } from "@/engine/drops/dropInputs";
 import { listDropItems, type DropItemKind } from "@/engine/drops/dropItems";
 import { filterLoot } from "@/engine/drops/rankings/filterLoot";
 import { rankLoot } from "@/engine/drops/rankings/rankLoot";
-import { getSourceSettings } from "@/engine/drops/sourceOptions";
 import { useDataset } from "@/hooks/useDataset";
 import { useIncrementalTask } from "@/hooks/useIncrementalTask";
 import { useSearchText } from "@/hooks/useSearchText";
 import { useGrailStore } from "@/hooks/useStores";
 import { LootRow } from "./LootRow";
-import { MonsterPickerRow } from "./MonsterPickerRow";
-import { SourceSummaryRow } from "./SourceSummaryRow";
+import { LootSourceCard } from "./LootSourceCard";
 import type { DropFormProps } from "./useDropForm";
 
 const KIND_OPTIONS: Option<DropItemKind>[] = [
@@ -78,15 +74,7 @@ export function LootTableView({ form, startsMissingOnly }: LootTableViewProps): 
 				scrollResetKey={filters}
 				header={
 					<Column gap="sm">
-						<RowGroup>
-							<MonsterPickerRow form={form} />
-							<SourceSummaryRow form={form} />
-							<DropSettingsRow
-								inputs={validInputs}
-								applicable={getSourceSettings(dataset, validInputs, getDropSettings(validInputs))}
-								onChange={updateInputs}
-							/>
-						</RowGroup>
+						<LootSourceCard form={form} isCollapsed={search.debouncedText !== ""} />
 						<ChipScroller>
 							<Chip
 								label="Missing only"

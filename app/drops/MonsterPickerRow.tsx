@@ -22,7 +22,7 @@ export function MonsterPickerRow({ form }: DropFormProps): ReactElement {
 				leading={<MonsterTile monsterId={draft.monsterId} />}
 				fieldLabel="Monster"
 				title={getMonster(dataset, draft.monsterId).name}
-				subtitle={`${getSourceAreaName(dataset, draft)} · level ${monsterLevel}`}
+				subtitle={`${getSourceAreaName(dataset, draft)} · level\u00a0${monsterLevel}`}
 				onPress={picker.onOpen}
 			/>
 			<PickerSheet

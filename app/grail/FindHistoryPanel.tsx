@@ -26,10 +26,7 @@ export function FindHistoryPanel({ history }: FindHistoryPanelProps): ReactEleme
 					firstDate === null ? "with no dates yet" : `since ${formatDate(firstDate, "short")}`
 				}
 			>
-				<TrailingFigure
-					value={`+${recentCount}`}
-					caption={`in the last ${RECENT_DAY_COUNT} days`}
-				/>
+				<TrailingFigure value={`+${recentCount}`} caption={`last ${RECENT_DAY_COUNT} days`} />
 			</PanelHeadline>
 			{firstDate !== null && (
 				<LineChart

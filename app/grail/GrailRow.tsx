@@ -47,7 +47,7 @@ export function GrailRow({ item, onToggle, onEdit }: GrailRowProps): ReactElemen
 	return (
 		<Card isFlush style={styles.card}>
 			<GestureDetector gesture={editGesture} touchAction="pan-y">
-				<Column isFlexible collapsable={false}>
+				<Column isFlexible collapsable={false} style={styles.link}>
 					<ListRow
 						leading={<ItemTile item={item} />}
 						title={item.name}
@@ -85,6 +85,7 @@ export function GrailRow({ item, onToggle, onEdit }: GrailRowProps): ReactElemen
 
 const styles = StyleSheet.create({
 	card: { flexDirection: "row", alignItems: "center" },
+	link: { marginRight: -SPACING.md },
 	checkbox: {
 		alignSelf: "stretch",
 		justifyContent: "center",

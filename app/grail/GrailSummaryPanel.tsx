@@ -47,7 +47,7 @@ export function GrailSummaryPanel(): ReactElement {
 				<Icon source={isComplete ? "chalice" : Crosshair} color="accentText" />
 				<Column isFlexible>
 					<AppText variant="detail" weight="semibold" color="accentText">
-						{isComplete ? "Grail complete! Look back on it" : "Where to farm next"}
+						{isComplete ? "Your grail is complete" : "Where to farm next"}
 					</AppText>
 				</Column>
 				<Icon source={ChevronRight} color="accentText" />

@@ -68,7 +68,7 @@ export function ItemListScreen(): ReactElement {
 			<SortAction options={SORT_OPTIONS} value={sort} onChange={setSort} />
 			<Toolbar>
 				<SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
-				<SearchBar placeholder="Name, base, set or bonus" search={search}>
+				<SearchBar placeholder="Name, base or bonus" search={search}>
 					<FilterButton filters={filters} onPress={filterSheet.onOpen} />
 				</SearchBar>
 			</Toolbar>

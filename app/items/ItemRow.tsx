@@ -20,7 +20,7 @@ export function ItemRow({ item, showsMissing }: ItemRowProps): ReactElement {
 			leading={<ItemTile item={item} />}
 			title={item.name}
 			titleColor={item.kind}
-			subtitle={`${getBaseItem(dataset, item.baseCode).name} · Level ${item.reqLevel}`}
+			subtitle={`${getBaseItem(dataset, item.baseCode).name} · Level\u00a0${item.reqLevel}`}
 			value={<FoundBadge item={item} showsMissing={showsMissing} />}
 			trailing={null}
 			onPress={() => navigation.push("ItemDetail", { itemId: item.id })}

@@ -53,5 +53,11 @@ export function MoreScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	guide: { flexGrow: 1, alignItems: "center", gap: SPACING.sm, paddingVertical: SPACING.md },
+	guide: {
+		flexGrow: 1,
+		alignItems: "center",
+		gap: SPACING.sm,
+		padding: SPACING.xs,
+		paddingVertical: SPACING.md,
+	},
 });

@@ -48,7 +48,7 @@ export function BestSourcePanel({ row, missingItemIds }: BestSourcePanelProps): 
 				</Column>
 			</Row>
 			<Divider />
-			<PanelHeadline value={formatOdds(row.chance)} caption="kills gives you something new">
+			<PanelHeadline value={formatOdds(row.chance)} caption="kills gives a new item">
 				{loot && <TrailingFigure value={formatCount(loot.length, "item")} caption="it can drop" />}
 			</PanelHeadline>
 		</Panel>

@@ -29,7 +29,7 @@ export function MissingRuneRow({
 	const [bestRow] = getTopSources(result?.ranking ?? [], 1);
 	const runeProps = {
 		leading: <RuneStone rune={rune} size="md" />,
-		title: count === 1 ? rune.name : `${count} × ${rune.name}`,
+		title: count === 1 ? rune.name : `${rune.name} (1 of ${count})`,
 	};
 
 	if (bestRow === undefined) {
@@ -45,7 +45,7 @@ export function MissingRuneRow({
 			value={
 				<TrailingFigure
 					value={formatCount(getKillCount(bestRow.chance, 0.5), "kill")}
-					caption={count === 1 ? "for a 50% chance" : "for a 50% chance of one"}
+					caption="for a 50% chance"
 				/>
 			}
 			trailing={null}

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { BestSourcesSection } from "@/components/game/drops/BestSourcesSection";
-import { StatList } from "@/components/game/items/StatList";
 import { RuneStone } from "@/components/game/runes/RuneStone";
 import { RunewordList } from "@/components/game/runes/RunewordList";
 import { AppText } from "@/components/ui/AppText";
@@ -12,12 +11,11 @@ import { PanelTitle } from "@/components/ui/PanelTitle";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { Column, Row } from "@/components/ui/Stack";
-import { SOCKET_SLOT_LABELS } from "@/data/labels";
 import { getRune } from "@/data/lookups/catalogue";
-import { SOCKET_SLOTS } from "@/data/types/catalogue";
 import { formatUpgradeStep, listRuneRecipes } from "@/engine/runewords/runeUpgrades";
 import type { ScreenProps } from "@/hooks/useAppNavigation";
 import { useDataset } from "@/hooks/useDataset";
+import { RuneBonuses } from "./RuneBonuses";
 import { RuneCountStepper } from "./RuneCountStepper";
 
 export function RuneDetailScreen({ route, navigation }: ScreenProps<"RuneDetail">): ReactElement {
@@ -35,14 +33,7 @@ export function RuneDetailScreen({ route, navigation }: ScreenProps<"RuneDetail"
 					subtitle={`Rune ${rune.order} of ${dataset.runes.length} · ${levelText}`}
 				/>
 				<Divider />
-				{SOCKET_SLOTS.map((slot) => (
-					<Column key={slot}>
-						<AppText variant="caption" align="center">
-							{SOCKET_SLOT_LABELS[slot]}
-						</AppText>
-						<StatList stats={rune.stats[slot]} isCentered />
-					</Column>
-				))}
+				<RuneBonuses rune={rune} />
 			</Panel>
 			<Card>
 				<Row gap="md">

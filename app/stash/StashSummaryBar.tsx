@@ -18,7 +18,7 @@ export function StashSummaryBar({ results, onPress }: StashSummaryBarProps): Rea
 	return (
 		<Touchable onPress={onPress} style={styles.bar}>
 			<Panel style={styles.panel}>
-				<Row gap="md" canWrap isFlexible>
+				<Row gap="sm" canWrap isFlexible>
 					<AppText variant="detail" color="body">
 						<AppText variant="title" color="accentText" isTabular>
 							{results.makeable.length}
@@ -43,7 +43,9 @@ const styles = StyleSheet.create({
 	panel: {
 		flexDirection: "row",
 		alignItems: "center",
+		gap: 0,
 		paddingVertical: SPACING.md,
+		paddingRight: SPACING.sm,
 		borderRadius: RADII.button,
 	},
 });

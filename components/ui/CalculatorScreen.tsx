@@ -7,8 +7,8 @@ import { Panel } from "./Panel";
 import { ScrollScreen } from "./ScrollScreen";
 import { Column, Row } from "./Stack";
 
-// The scroll offset at which the result panel's headline is out of view.
-const PINNING_OFFSET = 56;
+// The scroll offset at which the result panel's headline starts to leave the view.
+const PINNING_OFFSET = 36;
 
 interface CalculatorScreenProps {
 	/** The one-line result that stays pinned once the result panel has scrolled away. */

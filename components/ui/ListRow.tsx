@@ -40,7 +40,7 @@ export function ListRow({
 	const content = (
 		<>
 			{leading}
-			<Row gap="xs" justify="space-between" canWrap isFlexible>
+			<Row gap="xs" justify="flex-end" canWrap isFlexible>
 				<Column style={styles.titles}>
 					<AppText variant="label" color={titleColor}>
 						{title}

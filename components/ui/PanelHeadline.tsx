@@ -13,7 +13,7 @@ interface PanelHeadlineProps {
 /** The main figure of a `Panel`. */
 export function PanelHeadline({ value, caption, children }: PanelHeadlineProps): ReactElement {
 	return (
-		<Row gap="sm" align="flex-end" justify="space-between" canWrap>
+		<Row gap="sm" align="flex-end" justify="flex-end" canWrap>
 			<Column style={styles.mainFigure}>
 				<AppText variant="display" isTabular testID="headline" aria-live="polite">
 					{value}
@@ -26,5 +26,5 @@ export function PanelHeadline({ value, caption, children }: PanelHeadlineProps):
 }
 
 const styles = StyleSheet.create({
-	mainFigure: { flexShrink: 1 },
+	mainFigure: { flexGrow: 1, flexShrink: 1 },
 });

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
 	thumb: {
 		flexGrow: 1,
 		justifyContent: "center",
-		padding: SPACING.xs,
+		paddingVertical: SPACING.xs,
 		borderRadius: RADII.card - TRACK_PADDING,
 	},
 	disabled: { opacity: DIMMED_OPACITY },

@@ -56,5 +56,5 @@ test("a later calculator does not change the one under it", async ({ page }) => 
 
 	await goBack(page);
 
-	await expect(getButton(page, "Drop settings")).toContainText(/^0% magic find/);
+	await expect(getButton(page, "Drop settings")).toContainText(/^0% MF/);
 });

@@ -3,7 +3,7 @@ import { formatCount } from "../common/formatNumbers";
 import type { ApplicableSettings } from "./sourceOptions";
 import type { DropSettings } from "./types";
 
-/** Returns a line such as "300% magic find · 3 players". Settings that do not apply are omitted. */
+/** Returns a line such as "300% MF · 3 players". Settings that do not apply are omitted. */
 export function describeDropSettings(
 	settings: DropSettings,
 	applicable: ApplicableSettings,
@@ -12,7 +12,7 @@ export function describeDropSettings(
 		settings;
 	const isTerrorized = applicable.terrorZone && terrorCharacterLevel !== null;
 	return compact([
-		`${magicFind}% magic find`,
+		`${magicFind}% MF`,
 		formatCount(players, "player"),
 		partyNear > 1 && `party of ${partyNear}`,
 		isTerrorized && `terror zone at level ${terrorCharacterLevel}`,

@@ -15,8 +15,8 @@ export function BaseItemRow({ baseItem }: BaseItemRowProps): ReactElement {
 	const { code, name, category, reqStrength, reqDexterity } = baseItem;
 	const details = compact([
 		formatBaseType(baseItem),
-		reqStrength > 0 && `${reqStrength} str`,
-		reqDexterity > 0 && `${reqDexterity} dex`,
+		reqStrength > 0 && `${reqStrength}\u00a0str`,
+		reqDexterity > 0 && `${reqDexterity}\u00a0dex`,
 	]);
 	return (
 		<ListRow

@@ -102,5 +102,5 @@ export function FindEditorSheet({ item, onClose }: FindEditorSheetProps): ReactE
 }
 
 const styles = StyleSheet.create({
-	note: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: "top" },
+	note: { minHeight: 80, marginVertical: SPACING.md, paddingVertical: 0, textAlignVertical: "top" },
 });

@@ -20,6 +20,14 @@ export default defineConfig({
 	projects: [
 		{ name: "flows", testDir: "e2e/flows" },
 		{
+			name: "timing",
+			testMatch: "timing.bench.ts",
+			use: {
+				launchOptions: getChromiumLaunchOptions(["--js-flags=--jitless"]),
+				contextOptions: { reducedMotion: "reduce" },
+			},
+		},
+		{
 			name: "accessibility",
 			testMatch: "accessibility.spec.ts",
 			use: { contextOptions: { reducedMotion: "reduce" } },

@@ -9,7 +9,7 @@ function findChromiumPath(): string {
 }
 
 /** Launches `CHROMIUM_PATH`, or the Chromium on PATH, with its background networking disabled. */
-export function getChromiumLaunchOptions(): LaunchOptions {
+export function getChromiumLaunchOptions(extraArguments: string[] = []): LaunchOptions {
 	return {
 		executablePath: findChromiumPath(),
 		args: [
@@ -19,6 +19,7 @@ export function getChromiumLaunchOptions(): LaunchOptions {
 			"--disable-background-networking",
 			"--disable-component-update",
 			"--disable-sync",
+			...extraArguments,
 		],
 	};
 }

@@ -1,13 +1,19 @@
+import countBy from "lodash/countBy";
 import mapValues from "lodash/mapValues";
+import pick from "lodash/pick";
 import pickBy from "lodash/pickBy";
 import { loadDataset } from "@/data/loadDataset";
 import { getArea } from "@/data/lookups/areas";
 import { getBaseItem, getItem, getItemSet, getRune, getRuneword } from "@/data/lookups/catalogue";
+import { getMercenary } from "@/data/lookups/mercenaries";
 import { ACCESSORY_SLOTS, type Runeword } from "@/data/types/catalogue";
 import type { Dataset } from "@/data/types/dataset";
+import { filterAreas, NO_AREA_FILTERS } from "@/engine/areas/filterAreas";
 import { importTrackerFinds } from "@/engine/backup/importTrackerFinds";
 import { readTrackerFinds } from "@/engine/backup/readTrackerFinds";
 import { parseJson } from "@/engine/common/parseJson";
+import { calculateMercenaryStats, listMercenarySkills } from "@/engine/mercenaries/mercenaryStats";
+import { filterRecipes } from "@/engine/recipes/filterRecipes";
 import { catalogueReference, expandByRuleset, totalCases } from "./catalogueCases";
 import { readReferenceFile } from "./referenceFiles";
 
@@ -17,6 +23,8 @@ function getStatTexts(stats: Runeword["stats"]) {
 
 function calculateTotals(dataset: Dataset): Record<string, unknown> {
 	const uniqueItems = dataset.items.filter((item) => item.kind === "unique");
+	const recipes = filterRecipes(dataset, "", null);
+	const level85Areas = filterAreas(dataset, "", { ...NO_AREA_FILTERS, isLevel85Only: true });
 	return {
 		uniqueItems: uniqueItems.length,
 		grailUniqueItems: uniqueItems.filter((item) => item.inGrail).length,
@@ -30,9 +38,10 @@ function calculateTotals(dataset: Dataset): Record<string, unknown> {
 		runes: dataset.runes.length,
 		baseItems: dataset.baseItems.filter(({ slot }) => !ACCESSORY_SLOTS.includes(slot)).length,
 		areas: dataset.areas.length,
-		hellLevel85AreaIds: dataset.areas
-			.filter((area) => area.levels.hell === 85)
-			.map((area) => area.id),
+		hellLevel85AreaIds: level85Areas.map((area) => area.id),
+		mercenaries: dataset.mercenaries.length,
+		recipes: recipes.length,
+		recipesByGroup: countBy(recipes, "group"),
 	};
 }
 
@@ -92,6 +101,31 @@ it.each(expandByRuleset(catalogueReference.areas))(
 	"$ruleset area $expected.name",
 	({ ruleset, expected }) => {
 		expect(getArea(loadDataset(ruleset), expected.id)).toMatchObject(expected);
+	},
+);
+
+it.each(expandByRuleset(catalogueReference.mercenaries))(
+	"$ruleset mercenary $expected.id hired in $expected.hireDifficulty at level $expected.level",
+	({
+		ruleset,
+		expected: { id, hireDifficulty, level, skills: expectedSkills, ...expectedStats },
+	}) => {
+		const mercenary = getMercenary(loadDataset(ruleset), id);
+
+		const stats = calculateMercenaryStats(mercenary, level);
+		const skillNames = listMercenarySkills(mercenary, hireDifficulty).map(({ skill }) => skill);
+
+		expect(stats).toMatchObject(expectedStats);
+		expect(pick(stats.skills, skillNames)).toEqual(expectedSkills);
+	},
+);
+
+it.each(expandByRuleset(catalogueReference.recipes))(
+	"$ruleset recipe $expected.id",
+	({ ruleset, expected }) => {
+		const recipes = filterRecipes(loadDataset(ruleset), "", null);
+
+		expect(recipes.find(({ id }) => id === expected.id)).toMatchObject(expected);
 	},
 );
 

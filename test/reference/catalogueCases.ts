@@ -11,7 +11,12 @@ interface CatalogueReference {
 	sets: ExpectedRecord<{ name: string }>[];
 	baseItems: ExpectedRecord<{ code: string }>[];
 	areas: ExpectedRecord<{ id: string }>[];
-	mercenaries: ExpectedRecord<{ id: string; hireDifficulty: Difficulty; level: number }>[];
+	mercenaries: ExpectedRecord<{
+		id: string;
+		hireDifficulty: Difficulty;
+		level: number;
+		skills: Record<string, number>;
+	}>[];
 	recipes: ExpectedRecord<{ id: string }>[];
 	grailImport: { file: string; foundIds: string[] };
 }

@@ -40,7 +40,7 @@ export function LootTableView({ form, startsMissingOnly }: LootTableViewProps): 
 	const search = useSearchText();
 	const [kinds, setKinds] = useState(DEFAULT_KINDS);
 	const [isMissingOnly, setIsMissingOnly] = useState(startsMissingOnly);
-	const { validInputs, updateInputs } = form;
+	const { validInputs } = form;
 
 	const { result: loot, progress } = useIncrementalTask(
 		useCallback(() => {

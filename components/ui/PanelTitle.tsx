@@ -21,7 +21,13 @@ export function PanelTitle({
 		<Column gap="sm" align="center">
 			{illustration}
 			<Column gap="xs">
-				<AppText role="heading" variant="headline" color={titleColor} align="center">
+				<AppText
+					role="heading"
+					variant="headline"
+					color={titleColor}
+					align="center"
+					maxFontSizeMultiplier={1.5}
+				>
 					{title}
 				</AppText>
 				<AppText variant="detail" align="center">

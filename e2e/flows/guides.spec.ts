@@ -54,9 +54,7 @@ test("goes from a mercenary to the breakpoint calculator", async ({ page }) => {
 
 	await pressButton(page, "Breakpoints");
 
-	await expect(
-		page.getByRole("heading", { name: "Breakpoints", exact: true }).first(),
-	).toBeVisible();
+	await expect(getButton(page, "Class: Desert Mercenary")).toBeVisible();
 });
 
 test("keeps a recipe search after a visit to an ingredient", async ({ page }) => {

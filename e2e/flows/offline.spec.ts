@@ -49,9 +49,15 @@ test("every tab and calculator works offline and contacts no other origin (accep
 		await expect(getHeadline(page)).toHaveText(/^1 in [\d,]+$/);
 	});
 
+	await test.step("Breakpoints", async () => {
+		await openScreen(page, "Calculators", "Breakpoints");
+		await fillField(page, "Item speed", "24");
+		await expect(getHeadline(page)).toHaveText("9 frames");
+	});
+
 	await test.step("Farm planner", async () => {
 		await openScreen(page, "Calculators", "Farm planner");
-		await expect(getVisibleText(page, "kills gives you something new")).toBeVisible();
+		await expect(getVisibleText(page, "kills gives a new item")).toBeVisible();
 	});
 
 	await test.step("Items", async () => {

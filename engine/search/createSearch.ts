@@ -3,6 +3,8 @@ import { matchSorter, rankings } from "match-sorter";
 import { memoizeByReference } from "@/data/memoizeByReference";
 import { ABBREVIATIONS, PHRASE_ABBREVIATIONS } from "./abbreviations";
 
+const MIN_INFIX_LENGTH = 3;
+
 export interface SearchFields {
 	name: string;
 	/** Other names, and the runes, bases, set or areas of the record. */
@@ -62,7 +64,9 @@ function hasWordStart(text: string, term: SearchTerm): boolean {
 }
 
 function rankByName<Row>(documents: SearchDocument<Row>[], phrase: string): SearchDocument<Row>[] {
-	const candidates = documents.filter(({ name }) => name.includes(phrase));
+	// A short phrase, such as the rune El, occurs inside too many unrelated words.
+	const requiredText = phrase.length < MIN_INFIX_LENGTH ? ` ${phrase}` : phrase;
+	const candidates = documents.filter(({ name }) => ` ${name}`.includes(requiredText));
 	return matchSorter(candidates, phrase, {
 		keys: [({ name }) => name],
 		threshold: rankings.CONTAINS,

@@ -12,6 +12,7 @@ it.each([
 	{ key: "grail", expected: { entries: createEntries(...storageV1.grail.data) } },
 	{ key: "favourites", expected: { runewordIds: storageV1.favourites.data } },
 	{ key: "dropInputs", expected: storageV1.dropInputs.data },
+	{ key: "breakpointInputs", expected: storageV1.breakpointInputs.data },
 	{ key: "settings", expected: storageV1.settings.data },
 ] as const)("opens the version 1 value of $key", async ({ key, expected }) => {
 	const stores = await launchStores(

@@ -55,10 +55,18 @@ describe("without a network (acceptance 12)", () => {
 		expect(screen.getByTestId("headline")).toHaveTextContent(/^1 in [\d,]+$/);
 	});
 
+	it("calculates a breakpoint", async () => {
+		await openScreen("Calculators", "Breakpoints");
+
+		await fillField("Item speed", "24");
+
+		expect(screen.getByTestId("headline")).toHaveTextContent("9 frames");
+	});
+
 	it("plans a farming route", async () => {
 		await openScreen("Calculators", "Farm planner");
 
-		expect(await screen.findByText("kills gives you something new")).toBeOnTheScreen();
+		expect(await screen.findByText("kills gives a new item")).toBeOnTheScreen();
 	});
 
 	it("shows an item's bonuses", async () => {

@@ -25,6 +25,11 @@ it.each([
 		query: "fire",
 		expected: ["Fire's Edge", "Wildfire", "Red Boots", "Plain Cap"],
 	},
+	{
+		rule: "matches two letters only at the start of a word",
+		query: "ed",
+		expected: ["Fire's Edge"],
+	},
 	{ rule: "ignores case and apostrophes", query: "FIRES edge", expected: ["Fire's Edge"] },
 	{ rule: "matches a detail as one phrase", query: "fire resist", expected: ["Wildfire"] },
 	{ rule: "expands an abbreviation", query: "fcr", expected: ["Wildfire", "Fire's Edge"] },

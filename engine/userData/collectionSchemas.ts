@@ -7,7 +7,11 @@ import { RUNE_COUNT_RANGE } from "../runewords/runeCounts";
 
 const CALENDAR_DATE_LENGTH = "YYYY-MM-DD".length;
 
-export const timestampSchema = z.string().datetime({ offset: true, local: true });
+/** An ISO 8601 timestamp. A space may stand for the "T". */
+export const timestampSchema = z
+	.string()
+	.transform((text) => text.replace(" ", "T"))
+	.pipe(z.string().datetime({ offset: true, local: true }));
 
 /** Accepts a full timestamp as its date part. */
 const calendarDateSchema = z

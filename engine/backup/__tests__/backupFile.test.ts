@@ -36,6 +36,7 @@ it.each([
 		variant: "with reordered keys and tabs",
 		text: JSON.stringify(Object.fromEntries(Object.entries(backupV1).reverse()), null, "\t"),
 	},
+	{ variant: "with a space in its timestamp", text: V1_TEXT.replace("06T12", "06 12") },
 	{ variant: "with an unknown field", text: JSON.stringify({ ...backupV1, comment: "mine" }) },
 	{
 		variant: "with a timestamp in foundAt",

@@ -32,17 +32,23 @@ export function restoreBackupContent(stores: Stores, content: BackupContent): Pr
 	stores.stash.overwriteState({ counts: content.runeCounts });
 	stores.grail.overwriteState({ entries: content.grailEntries });
 	stores.favourites.overwriteState({ runewordIds: content.favouriteIds });
-	stores.settings.overwriteState({ ...stores.settings.getState(), ...content.settings });
+	const settings = stores.settings.getState();
+	stores.settings.overwriteState({
+		...settings,
+		// A backup made before a game was chosen has a null ruleset, which keeps the current game.
+		ruleset: content.settings.ruleset ?? settings.ruleset,
+		appearance: content.settings.appearance ?? settings.appearance,
+	});
 	return saveAllChanges(stores);
 }
 
 function getStorageKeys(stores: Stores): string[] {
-	return stores.persistedKeys.map(({ key }) => key);
+	return stores.persistedStores.map(({ key }) => key);
 }
 
 /** Resolves to whether the empty state was saved. Rejects when a recovery value cannot be removed. */
 export async function resetAllData(stores: Stores, storage: KeyValueStorage): Promise<boolean> {
-	stores.persistedKeys.forEach((key) => key.resetState());
+	stores.persistedStores.forEach((store) => store.resetState());
 	const isSaved = await saveAllChanges(stores);
 	await removeRecoveryValues(storage, getStorageKeys(stores));
 	stores.recovery.setState({ hasRecoveryValues: false });

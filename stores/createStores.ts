@@ -14,14 +14,14 @@ type PersistedStores = { [Key in keyof StatesByKey]: PersistedStore<StatesByKey[
 export interface Stores extends PersistedStores {
 	toasts: StoreApi<ToastState>;
 	recovery: StoreApi<{ hasRecoveryValues: boolean }>;
-	persistedKeys: KeyPersistence[];
+	persistedStores: KeyPersistence[];
 }
 
 /** Writes every key that has unsaved changes. Resolves to false, after an error toast, if one fails. */
-export async function saveAllChanges({ persistedKeys, toasts }: Stores): Promise<boolean> {
-	const results = await Promise.allSettled(persistedKeys.map((key) => key.saveChanges()));
-	const failedLabels = persistedKeys
-		.filter((_key, index) => results[index]?.status === "rejected")
+export async function saveAllChanges({ persistedStores, toasts }: Stores): Promise<boolean> {
+	const results = await Promise.allSettled(persistedStores.map((store) => store.saveChanges()));
+	const failedLabels = persistedStores
+		.filter((_store, index) => results[index]?.status === "rejected")
 		.map(({ label }) => label);
 	if (failedLabels.length > 0) {
 		toasts
@@ -52,7 +52,7 @@ export function createStores(
 	const recovery = createStore(() => ({ hasRecoveryValues }));
 	const markRecoverable = (): void => recovery.setState({ hasRecoveryValues: true });
 
-	const persistedStores: PersistedStores = {
+	const storesByKey: PersistedStores = {
 		stash: createPersistedStore(storage, keys.stash, markRecoverable),
 		grail: createPersistedStore(storage, keys.grail, markRecoverable),
 		favourites: createPersistedStore(storage, keys.favourites, markRecoverable),
@@ -61,14 +61,14 @@ export function createStores(
 		settings: createPersistedStore(storage, keys.settings, markRecoverable),
 	};
 	const stores: Stores = {
-		...persistedStores,
+		...storesByKey,
 		toasts: createToastStore(),
 		recovery,
-		persistedKeys: Object.values(persistedStores),
+		persistedStores: Object.values(storesByKey),
 	};
 
 	// A change to any key also retries the failed writes of the others.
-	for (const store of Object.values(persistedStores)) {
+	for (const store of Object.values(storesByKey)) {
 		store.subscribe(() => void saveAllChanges(stores));
 	}
 	reportUnreadKeys(stores, loadedState);

@@ -37,12 +37,12 @@ const desktopTrackerSchema = z.object({ items: groupSchema, ethItems: groupSchem
 
 /** A Rainbow Facet's key is only its element; its trigger is the group above. */
 function getEntryName(path: string[]): string {
-	const [grandparentKey, parentKey = "", key = ""] = ["", ...path].slice(-3);
-	if (grandparentKey !== FACET_GROUP) {
+	const key = path.at(-1) ?? "";
+	if (path.at(-3) !== FACET_GROUP) {
 		return key;
 	}
 	const element = key === "Light" ? "Lightning" : key;
-	return `Rainbow Facet (${element}, ${FACET_TRIGGERS.get(parentKey) ?? "unknown kind"})`;
+	return `Rainbow Facet (${element}, ${FACET_TRIGGERS.get(path.at(-2) ?? "") ?? "unknown kind"})`;
 }
 
 function listTreeFinds(node: unknown, entryDepth: number, path: string[]): TrackerFind[] {

@@ -17,6 +17,7 @@ import {
 	resetAllData,
 	restoreBackupContent,
 } from "../backupActions";
+import { setGrailEntry } from "../grailStore";
 
 const STORED_FIND = createFind(HARLEQUIN_CREST);
 const RESTORED_FIND = createFind(STONE_OF_JORDAN);
@@ -26,6 +27,11 @@ const RESTORED_CONTENT = {
 	favouriteIds: [],
 	settings: {},
 };
+const ROTW_SETTINGS = createStoredValue({
+	ruleset: "rotw",
+	appearance: "dark",
+	lastExportedAt: null,
+});
 const BACKUP_TEXT = JSON.stringify(backupV1);
 
 function createStorageWithFind() {
@@ -51,7 +57,7 @@ it("brings any state back through backup, restore and a restart", async () => {
 
 			expect(getBackupContent(await launchStores(storage))).toEqual(content);
 		}),
-		{ seed: 5, numRuns: 100 },
+		{ seed: 5, numRuns: 100, endOnFailure: true },
 	);
 });
 
@@ -79,6 +85,25 @@ it("leaves readable data after restoring or rejecting any text", async () => {
 });
 
 describe("restoreBackupContent", () => {
+	it("does not merge a read that is in flight", async () => {
+		const storage = createStorageWithFind();
+		const stores = await launchStoresAfterFailedRead(storage);
+		void stores.grail.verifyReadable();
+		await Promise.resolve();
+
+		await restoreBackupContent(stores, RESTORED_CONTENT);
+
+		expect(readStoredData(storage, "grail")).toEqual([RESTORED_FIND]);
+	});
+
+	it("keeps the current game when the backup's ruleset is null", async () => {
+		const stores = await launchStores(createMemoryStorage({ settings: ROTW_SETTINGS }));
+
+		await restoreBackupContent(stores, { ...RESTORED_CONTENT, settings: { ruleset: null } });
+
+		expect(stores.settings.getState().ruleset).toBe("rotw");
+	});
+
 	it("overwrites an unread value without merging it", async () => {
 		const storage = createStorageWithFind();
 
@@ -99,6 +124,40 @@ describe("restoreBackupContent", () => {
 });
 
 describe("findUnreadableCollections", () => {
+	it("loads settings that a second read can open", async () => {
+		const stores = await launchStoresAfterFailedRead(
+			createMemoryStorage({ settings: ROTW_SETTINGS }),
+		);
+
+		await findUnreadableCollections(stores);
+
+		expect(getBackupContent(stores).settings.ruleset).toBe("rotw");
+	});
+
+	it("accepts a grail once a write has replaced its malformed value", async () => {
+		const stores = await launchStores(createMemoryStorage({ grail: "{" }));
+
+		setGrailEntry(stores.grail, RESTORED_FIND);
+
+		expect(await findUnreadableCollections(stores)).toEqual([]);
+	});
+
+	it("sets hasRecoveryValues after it copies a malformed value", async () => {
+		const stores = await launchStores(createMemoryStorage({ grail: "{" }));
+
+		await findUnreadableCollections(stores);
+
+		expect(stores.recovery.getState().hasRecoveryValues).toBe(true);
+	});
+
+	it("does not copy the same value twice", async () => {
+		const storage = createMemoryStorage({ grail: "{", "grail.recovery": "{" });
+
+		await findUnreadableCollections(await launchStores(storage));
+
+		expect(storage.values.get("grail.recovery")).toBe("{");
+	});
+
 	it("loads a grail that a second read can open", async () => {
 		const stores = await launchStoresAfterFailedRead(createStorageWithFind());
 
@@ -132,4 +191,21 @@ it("removes the recovery values on a reset", async () => {
 	await resetAllData(await launchStores(storage), storage);
 
 	expect(storage.values.has("grail.recovery")).toBe(false);
+});
+
+it("clears hasRecoveryValues on a reset", async () => {
+	const storage = createMemoryStorage({ "grail.recovery": "damaged" });
+	const stores = await launchStores(storage);
+
+	await resetAllData(stores, storage);
+
+	expect(stores.recovery.getState().hasRecoveryValues).toBe(false);
+});
+
+it("erases an unread grail on a reset", async () => {
+	const storage = createStorageWithFind();
+
+	await resetAllData(await launchStoresAfterFailedRead(storage), storage);
+
+	expect(readStoredData(storage, "grail")).toEqual([]);
 });

@@ -34,6 +34,16 @@ it("never lets a slow earlier write land last", async () => {
 	expect(readStoredData(storage, "grail")).toEqual([OLD_FIND, NEW_FIND]);
 });
 
+it("writes the removal of a favourite", async () => {
+	const storage = createMemoryStorage({ favourites: createStoredValue([SPIRIT]) });
+	const stores = await launchStores(storage);
+
+	toggleFavourite(stores.favourites, SPIRIT);
+	await waitForWrites();
+
+	expect(readStoredData(storage, "favourites")).toEqual([]);
+});
+
 describe("after a failed write", () => {
 	async function failOneWrite() {
 		const storage = createMemoryStorage();
@@ -76,6 +86,32 @@ describe("after a failed read", () => {
 		await waitForWrites();
 
 		expect(readStoredData(storage, "grail")).toEqual([OLD_FIND, NEW_FIND]);
+	});
+
+	it.each([
+		{ key: "grail", expected: { ...OLD_FIND, foundAt: "2027-01-09" } },
+		{ key: "grail.recovery", expected: OLD_FIND },
+	])(
+		"has the find of $expected.foundAt in $key when a stored item is ticked again",
+		async ({ key, expected }) => {
+			const storage = createMemoryStorage({ grail: createStoredValue([OLD_FIND]) });
+			const stores = await launchStoresAfterFailedRead(storage);
+
+			setGrailEntry(stores.grail, { ...OLD_FIND, foundAt: "2027-01-09" });
+			await waitForWrites();
+
+			expect(readStoredData(storage, key)).toEqual([expected]);
+		},
+	);
+
+	it("makes no recovery copy for a merge without a conflict", async () => {
+		const storage = createMemoryStorage({ grail: createStoredValue([OLD_FIND]) });
+		const stores = await launchStoresAfterFailedRead(storage);
+
+		setGrailEntry(stores.grail, NEW_FIND);
+		await waitForWrites();
+
+		expect([...storage.values.keys()]).toEqual(["grail"]);
 	});
 
 	it("lets a new rune count win over the stored one", async () => {

@@ -1,3 +1,4 @@
+import isMatch from "lodash/isMatch";
 import noop from "lodash/noop";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { KeyValueStorage } from "@/services/types";
@@ -58,19 +59,27 @@ export function createPersistedStore<State extends object>(
 		}
 	}
 
+	/** Returns whether a merge would replace a stored entry that the user has never been shown. */
+	function hasMergeConflict(storedState: State): boolean {
+		const mergedState = format.mergeStates?.(storedState, store.getState());
+		return mergedState !== undefined && !isMatch(mergedState, storedState);
+	}
+
 	async function readAgain(): Promise<void> {
 		const storedValue = await storage.get(format.key);
-		// overwriteState can be called while the read is in flight.
+		const storedState = parseState(format, storedValue);
+		if (storedValue !== null && (storedState === undefined || hasMergeConflict(storedState))) {
+			await saveRecoveryValue(storage, format.key, storedValue);
+			onRecoveryValueSaved();
+		}
+		// overwriteState can be called while the operations above are in flight.
 		if (status !== "unread") {
 			return;
 		}
-		const storedState = parseState(format, storedValue);
-		if (storedState !== undefined) {
-			adoptStoredState(storedState);
-		} else if (storedValue !== null) {
-			await saveRecoveryValue(storage, format.key, storedValue);
+		if (storedState === undefined) {
 			status = "malformed";
-			onRecoveryValueSaved();
+		} else {
+			adoptStoredState(storedState);
 		}
 	}
 

@@ -31,6 +31,14 @@ async function openMore(pickedText?: string) {
 	return services;
 }
 
+async function launchAfterFailedRead() {
+	const storage = createMemoryStorage({ grail: createStoredValue([FIND]) });
+	storage.failsReads = true;
+	const services = await renderApp({ storage });
+	storage.failsReads = false;
+	return services;
+}
+
 async function resetAllData() {
 	await pressButton("Reset all data");
 	await pressButton("Erase everything");
@@ -47,6 +55,17 @@ it("erases the collection on Reset all data", async () => {
 	await resetAllData();
 
 	expect(readCollection(storage)).toEqual({ grail: [], stash: { counts: {} }, favourites: [] });
+});
+
+it("closes an open calculator on Reset all data", async () => {
+	await renderApp();
+	await openScreen("Calculators", "Drop calculator");
+	await openTab("More");
+
+	await resetAllData();
+	await openTab("Calculators");
+
+	expect(screen.getByText("How likely is it, and where?")).toBeOnTheScreen();
 });
 
 it("brings everything back after export, reset and restore (acceptance 10)", async () => {
@@ -156,6 +175,23 @@ describe("Restore", () => {
 		expect(readCollection(storage)).toEqual(COLLECTION);
 	});
 
+	it("counts the finds that could not be read at start-up in the comparison", async () => {
+		const { files } = await launchAfterFailedRead();
+		files.pickFile.mockResolvedValue(createPickedFile(JSON.stringify(backupV1)));
+
+		await openScreen("More", "Restore");
+
+		expect(screen.getByLabelText("Grail finds: 1 now, 2 in the backup")).toBeOnTheScreen();
+	});
+
+	it("says when the backup switches the game", async () => {
+		await openMore(JSON.stringify(backupV1));
+
+		await pressButton("Restore");
+
+		expect(screen.getByText(/It switches the game to Reign of the Warlock/)).toBeOnTheScreen();
+	});
+
 	it("counts unknown ids in the toast", async () => {
 		await openMore(JSON.stringify({ ...backupV1, grail: [createFind("unique-9999")] }));
 
@@ -184,10 +220,7 @@ describe("Import from another tracker", () => {
 	});
 
 	it("keeps the date and note of a find that could not be read at start-up", async () => {
-		const storage = createMemoryStorage({ grail: createStoredValue([FIND]) });
-		storage.failsReads = true;
-		const { files } = await renderApp({ storage });
-		storage.failsReads = false;
+		const { files, storage } = await launchAfterFailedRead();
 		files.pickFile.mockResolvedValue(createPickedFile(JSON.stringify(trackerFile)));
 
 		await openScreen("More", "Import from another tracker");

@@ -23,7 +23,7 @@ export function BackupRow(): ReactElement {
 		const unreadableLabels = await findUnreadableCollections(stores);
 		if (unreadableLabels.length > 0) {
 			showError(
-				`No backup was made, because your saved ${formatList(unreadableLabels)} couldn't be read.`,
+				`No backup was made, because your saved ${formatList(unreadableLabels)} couldn't be read. If this keeps happening, make a change there first.`,
 			);
 			return;
 		}

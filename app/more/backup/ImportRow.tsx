@@ -41,7 +41,9 @@ export function ImportRow(): ReactElement {
 		}
 		// Imported entries would win a later merge, and replace the dates and notes of an unread grail.
 		if (!(await stores.grail.verifyReadable())) {
-			showError("Nothing was imported, because your saved grail couldn't be read.");
+			showError(
+				"Nothing was imported, because your saved grail couldn't be read. If this keeps happening, tick one item first.",
+			);
 			return;
 		}
 		const result = importTrackerFinds(stores.grail.getState().entries, finds);

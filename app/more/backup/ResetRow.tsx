@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useDisclosure } from "@/hooks/useDisclosure";
 import { useServices } from "@/hooks/useServices";
 import { useStores, useToastStore } from "@/hooks/useStores";
@@ -11,11 +12,14 @@ import { resetAllData } from "@/stores/backupActions";
 export function ResetRow(): ReactElement {
 	const { storage } = useServices();
 	const stores = useStores();
+	const navigation = useAppNavigation();
 	const sheet = useDisclosure();
 	const showError = useToastStore((state) => state.showError);
 	const showSuccess = useToastStore((state) => state.showSuccess);
 
 	async function resetData(): Promise<void> {
+		// Closes the screens of the other tabs, whose calculators would save their old drafts again.
+		navigation.getParent()?.reset({ routes: [{ name: "MoreTab" }] });
 		try {
 			if (await resetAllData(stores, storage)) {
 				showSuccess("All data has been reset.");

@@ -1,21 +1,18 @@
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import { useState, type ReactElement } from "react";
-import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
-import { parseBackup, type BackupContent, type ParsedBackup } from "@/engine/backup/backupFile";
-import { formatDate, getLocalDate } from "@/engine/common/calendarDates";
+import { parseBackup, type ParsedBackup } from "@/engine/backup/backupFile";
 import { formatCount } from "@/engine/common/formatNumbers";
 import { useStores, useToastStore } from "@/hooks/useStores";
-import { getBackupContent, restoreBackupContent } from "@/stores/backupActions";
-import { BackupComparison } from "./BackupComparison";
+import {
+	findUnreadableCollections,
+	getBackupContent,
+	restoreBackupContent,
+} from "@/stores/backupActions";
 import { describeBackupRejection } from "./describeBackupRejection";
+import { RestoreConfirmationSheet, type PendingRestore } from "./RestoreConfirmationSheet";
 import { useFileTransfer } from "./useFileTransfer";
-
-interface PendingRestore {
-	backup: ParsedBackup;
-	currentContent: BackupContent;
-}
 
 export function RestoreRow(): ReactElement {
 	const stores = useStores();
@@ -31,7 +28,12 @@ export function RestoreRow(): ReactElement {
 		}
 		const result = parseBackup(text);
 		if (result.status === "valid") {
-			setPendingRestore({ backup: result, currentContent: getBackupContent(stores) });
+			const unreadableLabels = await findUnreadableCollections(stores);
+			setPendingRestore({
+				backup: result,
+				currentContent: getBackupContent(stores),
+				unreadableLabels,
+			});
 		} else {
 			showError(`${describeBackupRejection(result)} Nothing was changed.`);
 		}
@@ -55,18 +57,11 @@ export function RestoreRow(): ReactElement {
 				onPress={() => void chooseBackup()}
 			/>
 			{pendingRestore && (
-				<ConfirmationSheet
-					control={{ isOpen: true, onClose: () => setPendingRestore(null) }}
-					title="Restore this backup?"
-					message={`Exported on ${formatDate(getLocalDate(pendingRestore.backup.exportedAt), "long")}. It replaces what is on this phone.`}
-					confirmLabel="Restore backup"
+				<RestoreConfirmationSheet
+					{...pendingRestore}
 					onConfirm={() => void restoreBackup(pendingRestore.backup)}
-				>
-					<BackupComparison
-						currentContent={pendingRestore.currentContent}
-						backupContent={pendingRestore.backup.content}
-					/>
-				</ConfirmationSheet>
+					onClose={() => setPendingRestore(null)}
+				/>
 			)}
 		</>
 	);

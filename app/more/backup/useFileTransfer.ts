@@ -51,11 +51,11 @@ export function useFileTransfer(): FileTransfer {
 	return {
 		pickText: () => runExclusively(readPickedFile, "Couldn't read that file. Nothing was changed."),
 		shareText: async (fileName, text) => {
-			const result = await runExclusively(
-				() => files.shareJsonFile(fileName, text),
+			const isShared = await runExclusively(
+				() => files.shareJsonFile(fileName, text).then(() => true),
 				"Couldn't export the file. Check your free storage and try again.",
 			);
-			return result !== null;
+			return isShared ?? false;
 		},
 	};
 }

@@ -100,3 +100,10 @@ it.each([
 ])("rejects an invalid $expectedPath", ({ changes, expectedPath }) => {
 	expect(parseChangedBackup(changes)).toMatchObject({ status: "invalidField", path: expectedPath });
 });
+
+it("removes a repeated favourite", () => {
+	expect(parseChangedBackup({ favourites: [SPIRIT, SPIRIT] })).toHaveProperty(
+		"content.favouriteIds",
+		[SPIRIT],
+	);
+});

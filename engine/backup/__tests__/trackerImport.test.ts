@@ -72,3 +72,9 @@ it("truncates an imported note to 200 characters", () => {
 
 	expect(addedEntries[HARLEQUIN_CREST]?.note).toHaveLength(200);
 });
+
+it("matches a former spelling", () => {
+	const { addedEntries } = importTrackerFinds({}, [{ name: "Shawdow Dancer", note: "" }]);
+
+	expect(Object.keys(addedEntries)).toEqual(["unique-309"]);
+});

@@ -7,9 +7,9 @@ import { useStores } from "./useStores";
 
 /**
  * Returns a function that marks an item as found or missing. Unchecking always offers Undo, which
- * restores the date. `offersUndoOnCheck` is for lists from which a checked row disappears.
+ * restores the date. `showsUndoOnCheck` is for lists from which a checked row disappears.
  */
-export function useFindToggle(offersUndoOnCheck = false): (item: Item) => void {
+export function useFindToggle(showsUndoOnCheck = false): (item: Item) => void {
 	const { clock, haptics } = useServices();
 	const { grail, toasts } = useStores();
 
@@ -19,7 +19,7 @@ export function useFindToggle(offersUndoOnCheck = false): (item: Item) => void {
 		haptics.playLightImpact();
 		setGrailEntry(grail, entry);
 
-		if (!entry.found || offersUndoOnCheck) {
+		if (!entry.found || showsUndoOnCheck) {
 			toasts.getState().showSuccess(`${item.name} marked as ${entry.found ? "found" : "missing"}`, {
 				label: "Undo",
 				onPress: () => setGrailEntry(grail, previousEntry),

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { getMonster } from "@/data/lookups/drops";
-import { calculateDropChance } from "@/engine/drops/calculateDropChance";
-import { getDropSettings } from "@/engine/drops/dropInputs";
+import { calculateInputChance } from "@/engine/drops/calculateDropChance";
 import { getDropItem } from "@/engine/drops/dropItems";
 import { formatOdds } from "@/engine/drops/formatChance";
 import { resolveDropInputs } from "@/engine/drops/resolveDropInputs";
@@ -14,7 +13,7 @@ export function DropCalculatorCard(): ReactElement {
 	const dataset = useDataset();
 	const navigation = useAppNavigation();
 	const inputs = resolveDropInputs(dataset, useStoredDropInputs());
-	const chance = calculateDropChance(dataset, inputs, [inputs.itemId], getDropSettings(inputs));
+	const chance = calculateInputChance(dataset, inputs);
 	return (
 		<CalculatorCard
 			icon="dice"

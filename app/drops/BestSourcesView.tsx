@@ -7,9 +7,9 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Column } from "@/components/ui/Stack";
 import { TaskProgress } from "@/components/ui/TaskProgress";
+import { getApplicableRankingSettings } from "@/engine/drops/applicableSettings";
 import { getDropSettings } from "@/engine/drops/dropInputs";
-import { DEFAULT_SOURCE_FILTERS, filterRanking } from "@/engine/drops/rankings/rankDropSources";
-import { getRankingSettings } from "@/engine/drops/sourceOptions";
+import { DEFAULT_SOURCE_FILTERS, filterRanking } from "@/engine/drops/rankings/filterRanking";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useDataset } from "@/hooks/useDataset";
 import { useItemSources } from "@/hooks/useItemSources";
@@ -23,6 +23,7 @@ export function BestSourcesView({ form }: DropFormProps): ReactElement {
 	const { validInputs, updateInputs } = form;
 	const settings = useMemo(() => getDropSettings(validInputs), [validInputs]);
 	const { result, progress } = useItemSources(validInputs.itemId, settings);
+	const ranking = result?.ranking ?? [];
 
 	function renderEmptyState(): ReactElement {
 		if (result === null) {
@@ -42,7 +43,7 @@ export function BestSourcesView({ form }: DropFormProps): ReactElement {
 
 	return (
 		<RankingList
-			rows={filterRanking(result?.ranking ?? [], filters)}
+			rows={filterRanking(ranking, filters)}
 			onSelect={({ inputs }) =>
 				navigation.push("DropCalculator", { inputs: { ...validInputs, ...inputs } })
 			}
@@ -52,11 +53,11 @@ export function BestSourcesView({ form }: DropFormProps): ReactElement {
 						<ItemPickerRow form={form} />
 						<DropSettingsRow
 							inputs={validInputs}
-							applicable={getRankingSettings(dataset)}
+							applicableSettings={getApplicableRankingSettings(dataset)}
 							onChange={updateInputs}
 						/>
 					</RowGroup>
-					<SourceFilterFields filters={filters} onChange={setFilters} />
+					<SourceFilterFields ranking={ranking} filters={filters} onChange={setFilters} />
 				</Column>
 			}
 			emptyState={renderEmptyState()}

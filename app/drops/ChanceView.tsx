@@ -3,11 +3,11 @@ import { DropSettingsFields } from "@/components/game/drops/DropSettingsFields";
 import { CalculatorScreen } from "@/components/ui/CalculatorScreen";
 import { InfoAction } from "@/components/ui/InfoAction";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { getApplicableSourceSettings, isAffectedByLadder } from "@/engine/drops/applicableSettings";
 import { createDropReport } from "@/engine/drops/createDropReport";
 import { getDropSettings } from "@/engine/drops/dropInputs";
 import { getDropItem } from "@/engine/drops/dropItems";
 import { formatOdds } from "@/engine/drops/formatChance";
-import { getSourceSettings, isAffectedByLadder } from "@/engine/drops/sourceOptions";
 import { useDataset } from "@/hooks/useDataset";
 import { ChancePanel } from "./ChancePanel";
 import { ExplanationSteps } from "./ExplanationSteps";
@@ -24,7 +24,7 @@ export function ChanceView({ form }: DropFormProps): ReactElement {
 	const { draft, validInputs } = form;
 	const report = createDropReport(dataset, validInputs);
 	const applicableSettings = {
-		...getSourceSettings(dataset, draft, getDropSettings(validInputs)),
+		...getApplicableSourceSettings(dataset, draft, getDropSettings(validInputs)),
 		ladder: isAffectedByLadder(dataset, draft.itemId),
 	};
 
@@ -41,7 +41,7 @@ export function ChanceView({ form }: DropFormProps): ReactElement {
 				<ItemPickerRow form={form} />
 			</RowGroup>
 			<SourceFields form={form} />
-			<DropSettingsFields form={form} applicable={applicableSettings} />
+			<DropSettingsFields form={form} applicableSettings={applicableSettings} />
 			{report.chance > 0 && (
 				<SettingNotes effects={report.effects} playerCount={validInputs.players} />
 			)}

@@ -34,7 +34,7 @@ export function DropCalculatorScreen({
 			{view === "chance" && <ChanceView form={form} />}
 			{view === "bestSources" && <BestSourcesView form={form} />}
 			{view === "lootTable" && (
-				<LootTableView form={form} startsMissingOnly={params?.isMissingOnly ?? false} />
+				<LootTableView form={form} isInitiallyMissingOnly={params?.isMissingOnly ?? false} />
 			)}
 		</>
 	);

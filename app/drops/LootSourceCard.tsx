@@ -4,8 +4,8 @@ import { AppText } from "@/components/ui/AppText";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { DIFFICULTY_LABELS, RULESET_LABELS } from "@/data/labels";
 import { getMonster } from "@/data/lookups/drops";
+import { getApplicableSourceSettings } from "@/engine/drops/applicableSettings";
 import { getDropSettings } from "@/engine/drops/dropInputs";
-import { getSourceSettings } from "@/engine/drops/sourceOptions";
 import { useDataset } from "@/hooks/useDataset";
 import { MonsterPickerRow } from "./MonsterPickerRow";
 import { SourceSummaryRow } from "./SourceSummaryRow";
@@ -34,7 +34,7 @@ export function LootSourceCard({ form, isCollapsed }: LootSourceCardProps): Reac
 			<SourceSummaryRow form={form} />
 			<DropSettingsRow
 				inputs={inputs}
-				applicable={getSourceSettings(dataset, inputs, getDropSettings(inputs))}
+				applicableSettings={getApplicableSourceSettings(dataset, inputs, getDropSettings(inputs))}
 				onChange={updateInputs}
 			/>
 		</RowGroup>

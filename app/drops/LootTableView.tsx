@@ -31,15 +31,15 @@ const KIND_OPTIONS: Option<DropItemKind>[] = [
 const DEFAULT_KINDS: DropItemKind[] = ["unique", "set", "rune"];
 
 interface LootTableViewProps extends DropFormProps {
-	startsMissingOnly: boolean;
+	isInitiallyMissingOnly: boolean;
 }
 
-export function LootTableView({ form, startsMissingOnly }: LootTableViewProps): ReactElement {
+export function LootTableView({ form, isInitiallyMissingOnly }: LootTableViewProps): ReactElement {
 	const dataset = useDataset();
 	const entries = useGrailStore((state) => state.entries);
 	const search = useSearchText();
 	const [kinds, setKinds] = useState(DEFAULT_KINDS);
-	const [isMissingOnly, setIsMissingOnly] = useState(startsMissingOnly);
+	const [isMissingOnly, setIsMissingOnly] = useState(isInitiallyMissingOnly);
 	const { validInputs } = form;
 
 	const { result: loot, progress } = useIncrementalTask(
@@ -50,7 +50,7 @@ export function LootTableView({ form, startsMissingOnly }: LootTableViewProps): 
 	);
 	const filters = { searchText: search.debouncedText, kinds, isMissingOnly };
 
-	function showEverything(): void {
+	function clearFilters(): void {
 		search.setText("");
 		setKinds(KIND_OPTIONS.map(({ value }) => value));
 		setIsMissingOnly(false);
@@ -100,7 +100,7 @@ export function LootTableView({ form, startsMissingOnly }: LootTableViewProps): 
 							icon="anyItem"
 							title="No drops match"
 							message="This monster drops nothing that fits your search and filters."
-							action={{ label: "Show everything", onPress: showEverything }}
+							action={{ label: "Show everything", onPress: clearFilters }}
 						/>
 					)
 				}

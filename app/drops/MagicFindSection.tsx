@@ -21,10 +21,21 @@ interface MagicFindSectionProps {
 	inputs: DropInputs;
 }
 
+/** The gain is negative for a set item once the earlier unique roll takes more than it adds. */
+function describeIncrement(gainPercent: number, chance: number): string {
+	const subject = `Another ${MAGIC_FIND_INCREMENT}% magic find`;
+	if (gainPercent === 0) {
+		return `${subject} won't help.`;
+	}
+	return `${subject} gives ${Math.abs(gainPercent)}% ${gainPercent > 0 ? "more" : "fewer"} drops (${formatOdds(chance)}).`;
+}
+
 export function MagicFindSection({ inputs }: MagicFindSectionProps): ReactElement {
-	const { points, currentPoint, incrementedPoint } = getMagicFindCurve(useDataset(), inputs);
+	const { points, currentPoint, incrementedPoint, gainPercent } = getMagicFindCurve(
+		useDataset(),
+		inputs,
+	);
 	const bestChance = Math.max(...points.map(({ chance }) => chance));
-	const gainPercent = 100 * (incrementedPoint.chance / currentPoint.chance - 1);
 	const getChartPoint = ({ magicFind, chance }: MagicFindPoint): ChartPoint => ({
 		x: magicFind / CURVE_MAX_MAGIC_FIND,
 		y: chance / bestChance,
@@ -50,9 +61,7 @@ export function MagicFindSection({ inputs }: MagicFindSectionProps): ReactElemen
 					)}
 				/>
 				<AppText variant="detail" color="body">
-					{gainPercent > 0
-						? `${MAGIC_FIND_INCREMENT} more magic find gives ${formatOdds(incrementedPoint.chance)}: ${formatNumber(gainPercent, 1)}% more drops.`
-						: `${MAGIC_FIND_INCREMENT} more magic find adds nothing.`}
+					{describeIncrement(gainPercent, incrementedPoint.chance)}
 				</AppText>
 			</Card>
 		</Section>

@@ -21,21 +21,15 @@ function getPlayersNote({ effects, playerCount }: SettingNotesProps): string | n
 		: null;
 }
 
-function getMagicFindNote({ magicFind, moreMagicFind }: SettingEffects): string | null {
-	if (magicFind === "none") {
-		return "Magic find won't help: it changes an item's quality, not which item drops.";
-	}
-	return moreMagicFind === "raises" ? null : "More magic find won't help any further.";
-}
-
 /** Says when more players or more magic find would not raise the chance. */
 export function SettingNotes(props: SettingNotesProps): ReactElement {
 	const playersNote = getPlayersNote(props);
-	const magicFindNote = getMagicFindNote(props.effects);
 	return (
 		<>
 			{playersNote !== null && <Note text={playersNote} />}
-			{magicFindNote !== null && <Note text={magicFindNote} />}
+			{props.effects.magicFind === "none" && (
+				<Note text="Magic find won't help: it plays no part in this drop." />
+			)}
 		</>
 	);
 }

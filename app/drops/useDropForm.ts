@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { validateDropInputs, type DropInputs } from "@/engine/drops/dropInputs";
 import { resolveDropInputs } from "@/engine/drops/resolveDropInputs";
 import { useDataset } from "@/hooks/useDataset";
@@ -8,17 +9,25 @@ export interface DropFormProps {
 	form: ValidatedInputs<DropInputs>;
 }
 
-/** Starts from the stored inputs and `routeInputs`, and saves each valid change. */
+/** Starts from the stored inputs and `routeInputs`, and saves those and each valid change. */
 export function useDropForm(
 	routeInputs: Partial<DropInputs> | undefined,
 ): ValidatedInputs<DropInputs> {
 	const dataset = useDataset();
 	const { dropInputs } = useStores();
-	const form = useValidatedInputs(
-		() => resolveDropInputs(dataset, { ...dropInputs.getState(), ...routeInputs }),
-		validateDropInputs,
-		(inputs) => dropInputs.setState(inputs),
+	const [initialInputs] = useState(() =>
+		resolveDropInputs(dataset, { ...dropInputs.getState(), ...routeInputs }),
 	);
+	const form = useValidatedInputs(initialInputs, validateDropInputs, (inputs) =>
+		dropInputs.setState(inputs),
+	);
+
+	useEffect(() => {
+		if (routeInputs !== undefined) {
+			dropInputs.setState(initialInputs);
+		}
+	}, [dropInputs, initialInputs, routeInputs]);
+
 	return {
 		...form,
 		// A change of monster, difficulty or variant moves the other two and the area to a valid source.

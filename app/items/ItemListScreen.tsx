@@ -31,7 +31,7 @@ import { ItemRow } from "./ItemRow";
 
 const KIND_OPTIONS = createOptions<ItemKind>(ITEM_KINDS, QUALITY_LABELS);
 const SORT_OPTIONS: Option<ItemSort>[] = [
-	{ value: "name", label: "Name" },
+	{ value: "name", label: "Name", description: "Best matches first while you search" },
 	{ value: "levelAscending", label: "Lowest level first" },
 	{ value: "levelDescending", label: "Highest level first" },
 ];

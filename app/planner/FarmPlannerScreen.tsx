@@ -12,8 +12,8 @@ import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { Column } from "@/components/ui/Stack";
 import { TaskProgress } from "@/components/ui/TaskProgress";
 import { SCREEN_MARGIN } from "@/constants/tokens";
+import { DEFAULT_SOURCE_FILTERS, filterRanking } from "@/engine/drops/rankings/filterRanking";
 import { planFarming } from "@/engine/drops/rankings/planFarming";
-import { DEFAULT_SOURCE_FILTERS, filterRanking } from "@/engine/drops/rankings/rankDropSources";
 import { listGrailItems, listMissingItemIds } from "@/engine/grail/grailProgress";
 import type { ScreenProps } from "@/hooks/useAppNavigation";
 import { useDataset } from "@/hooks/useDataset";
@@ -78,7 +78,11 @@ export function FarmPlannerScreen({ navigation }: ScreenProps<"FarmPlanner">): R
 							<Note text="Your grail is empty, so every item counts. Tick off your finds in the Grail tab to make this plan your own." />
 						)}
 						<Note text="Chances are per kill, not per hour: a quicker run can beat a better chance." />
-						<SourceFilterFields filters={filters} onChange={setFilters} />
+						<SourceFilterFields
+							ranking={plan?.ranking ?? []}
+							filters={filters}
+							onChange={setFilters}
+						/>
 					</Column>
 				}
 				emptyState={hasSources ? <NoMatchingSources onChangeFilters={setFilters} /> : undefined}

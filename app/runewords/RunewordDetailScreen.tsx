@@ -19,7 +19,7 @@ import { Column, Row } from "@/components/ui/Stack";
 import { SOCKET_SLOT_LABELS } from "@/data/labels";
 import { getRuneword } from "@/data/lookups/catalogue";
 import { SOCKET_SLOTS } from "@/data/types/catalogue";
-import { getFittingBases } from "@/engine/runewords/runewordBases";
+import { formatBaseTypes, getFittingBases } from "@/engine/runewords/runewordBases";
 import type { ScreenProps } from "@/hooks/useAppNavigation";
 import { useDataset } from "@/hooks/useDataset";
 import { useFavouritesStore, useStores } from "@/hooks/useStores";
@@ -51,7 +51,7 @@ export function RunewordDetailScreen({ route }: ScreenProps<"RunewordDetail">): 
 					<PanelTitle
 						title={runeword.name}
 						titleColor="unique"
-						subtitle={`${runeword.bases.join(", ")}\n${runeword.sockets} sockets · Required level ${runeword.reqLevel}`}
+						subtitle={`${formatBaseTypes(runeword)}\n${runeword.sockets} sockets · Required level ${runeword.reqLevel}`}
 					/>
 					<Row gap="xs" justify="center" canWrap>
 						<StashBadge runeword={runeword} />

@@ -2,9 +2,9 @@ import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { Chip } from "@/components/ui/Chip";
 import { ChipScroller } from "@/components/ui/ChipScroller";
-import { BASE_CATEGORY_LABELS } from "@/data/labels";
 import { getRune } from "@/data/lookups/catalogue";
 import type { RunewordFilters } from "@/engine/runewords/filterRunewords";
+import { BASE_FILTER_LABELS } from "@/engine/runewords/runewordBases";
 import { useDataset } from "@/hooks/useDataset";
 
 interface RunewordFilterChipsProps {
@@ -39,7 +39,7 @@ export function RunewordFilterChips({ filters, onChange }: RunewordFilterChipsPr
 	return (
 		<ChipScroller>
 			{baseCategory !== null &&
-				renderActiveFilter(BASE_CATEGORY_LABELS[baseCategory], "baseCategory")}
+				renderActiveFilter(BASE_FILTER_LABELS[baseCategory], "baseCategory")}
 			{sockets !== null && renderActiveFilter(`${sockets} sockets`, "sockets")}
 			{runeCode !== null &&
 				renderActiveFilter(`With ${getRune(dataset, runeCode).name}`, "runeCode")}

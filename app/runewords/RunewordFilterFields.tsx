@@ -9,10 +9,9 @@ import { createOptions } from "@/components/ui/options";
 import { PickerField } from "@/components/ui/PickerField";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SegmentedField } from "@/components/ui/SegmentedField";
-import { BASE_CATEGORY_LABELS } from "@/data/labels";
 import { getRune } from "@/data/lookups/catalogue";
 import type { RunewordFilters } from "@/engine/runewords/filterRunewords";
-import { listSocketableCategories } from "@/engine/runewords/runewordBases";
+import { BASE_FILTER_LABELS, listBaseFilters } from "@/engine/runewords/runewordBases";
 import { useDataset } from "@/hooks/useDataset";
 import { useDisclosure } from "@/hooks/useDisclosure";
 import type { ValidatedInputs } from "@/hooks/useValidatedInputs";
@@ -77,7 +76,7 @@ export function RunewordFilterFields({ form }: RunewordFilterFieldsProps): React
 			</RowGroup>
 			<ChipSelect
 				label="Base"
-				options={createOptions(listSocketableCategories(dataset), BASE_CATEGORY_LABELS)}
+				options={createOptions(listBaseFilters(dataset), BASE_FILTER_LABELS)}
 				value={draft.baseCategory}
 				onChange={(baseCategory) => updateInputs({ baseCategory })}
 			/>

@@ -25,7 +25,7 @@ import { RunewordFilterChips } from "./RunewordFilterChips";
 import { RunewordFilterFields } from "./RunewordFilterFields";
 
 const SORT_OPTIONS: Option<RunewordSort>[] = [
-	{ value: "level", label: "Required level" },
+	{ value: "level", label: "Required level", description: "Best matches first while you search" },
 	{ value: "name", label: "Name" },
 ];
 

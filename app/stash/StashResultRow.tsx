@@ -10,6 +10,7 @@ import { getRune } from "@/data/lookups/catalogue";
 import type { Rune, Runeword } from "@/data/types/catalogue";
 import { getSocketStatuses } from "@/engine/runewords/runeCounts";
 import { formatUpgradeStep, type UpgradeStep } from "@/engine/runewords/runeUpgrades";
+import { formatBaseTypes } from "@/engine/runewords/runewordBases";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useDataset } from "@/hooks/useDataset";
 import { useStashStore } from "@/hooks/useStores";
@@ -38,7 +39,7 @@ export function StashResultRow({
 				<Column isFlexible align="flex-start" style={styles.titles}>
 					<AppText variant="label">{runeword.name}</AppText>
 					<AppText variant="detail">
-						Level {runeword.reqLevel} · {runeword.bases.join(", ")}
+						Level {runeword.reqLevel} · {formatBaseTypes(runeword)}
 					</AppText>
 					{missingRune && (
 						<AppText variant="detail" weight="semibold" color="accentText">

@@ -1,3 +1,5 @@
+import type { BaseItem } from "../types/catalogue";
+import type { Dataset } from "../types/dataset";
 import { createLookup } from "./createLookup";
 
 export const { find: findRune, get: getRune } = createLookup(
@@ -29,3 +31,8 @@ export const { get: getItemSet } = createLookup(
 	(dataset) => dataset.sets,
 	(itemSet) => itemSet.name,
 );
+
+/** Lists the bases that a player can search for or choose. */
+export function listOrdinaryBases(dataset: Dataset): BaseItem[] {
+	return dataset.baseItems.filter(({ isUniqueOnly }) => !isUniqueOnly);
+}

@@ -134,6 +134,8 @@ export interface BaseItem {
 	maxSockets: number;
 	/** In ascending item level; empty when `maxSockets` is 0. */
 	socketLimits: SocketLimit[];
+	/** The base exists only under uniques, and shares its name with an ordinary base. */
+	isUniqueOnly?: boolean;
 	/** Display name of the only class that can use the base. */
 	className?: string;
 	defense?: NumberRange;

@@ -31,9 +31,10 @@ const searchAreas = createSearch(
 		name,
 		// As details, not keywords, so that "act 1" does not match "Sewers Level 1" in Act II.
 		details: [formatAct(act), `Act ${act}`],
-		fallbackKeywords: listAreaSources(dataset, id, "hell").map(
-			({ monsterId }) => getMonster(dataset, monsterId).name,
-		),
+		getFallbackKeywords: () =>
+			listAreaSources(dataset, id, "hell").map(
+				({ monsterId }) => getMonster(dataset, monsterId).name,
+			),
 	}),
 );
 

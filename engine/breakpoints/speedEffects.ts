@@ -24,8 +24,11 @@ function evaluateFormula(effect: EffectFormula, level: number): number {
 	}
 }
 
-/** Returns what `effect` adds to the skill speed bonus at a `level` of 1 or more. A slow is negative. */
+/** Returns what `effect` adds to the skill speed bonus. A slow is negative, and `level` 0 is off. */
 export function calculateEffectIas(effect: SpeedEffect, level: number): number {
+	if (level === 0) {
+		return 0;
+	}
 	return effect.sign * Math.min(evaluateFormula(effect, level), effect.maxValue ?? Infinity);
 }
 

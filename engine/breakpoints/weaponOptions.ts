@@ -6,6 +6,7 @@ import { getBaseItem } from "@/data/lookups/catalogue";
 import { memoizeByReference } from "@/data/memoizeByReference";
 import type { BaseCategory, Item } from "@/data/types/catalogue";
 import type { Dataset } from "@/data/types/dataset";
+import { listRunewordsForBase } from "../runewords/runewordBases";
 import { createSearch } from "../search/createSearch";
 import type { Attack } from "./attack";
 import { isAllowedInMainHand, isAllowedInOffhand } from "./equipmentRules";
@@ -64,12 +65,15 @@ const searchAllOptions = createSearch(listSearchableOptions, (option, dataset) =
 		: {
 				name: getWeaponName(dataset, option.weaponCode),
 				keywords: [formatWeaponType(dataset, option.weaponCode)],
+				getFallbackKeywords: () =>
+					listRunewordsForBase(dataset, option.weaponCode ?? "").map(({ name }) => name),
 			},
 );
 
 /**
  * Returns the weapons that `attack` allows in one hand, grouped by type. An empty `query` lists
- * the bases, after a group of popular ones; any other also finds unique and set weapons.
+ * the bases, after a group of popular ones; any other also finds unique and set weapons, and a
+ * runeword's bases.
  */
 export function searchWeaponOptions(
 	dataset: Dataset,

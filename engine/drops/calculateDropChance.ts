@@ -1,9 +1,10 @@
 import { findItem } from "@/data/lookups/catalogue";
 import type { Dataset } from "@/data/types/dataset";
 import { QUALITIES, type Quality } from "@/data/types/drops";
+import { getDropSettings, type DropInputs } from "./dropInputs";
 import { createEvaluator } from "./evaluator/createEvaluator";
 import { resolveKill } from "./rules/resolveKill";
-import type { DropSettings, DropSource, DropTarget } from "./types";
+import type { DropSettings, DropSource, DropTarget, Kill } from "./types";
 
 export interface QualityChance {
 	quality: Quality;
@@ -16,6 +17,20 @@ export function getDropTarget(dataset: Dataset, itemId: string): DropTarget {
 	return item ? { baseCode: item.baseCode, itemId } : { baseCode: itemId };
 }
 
+export function createItemEvaluator(
+	dataset: Dataset,
+	itemIds: string[],
+	settings: DropSettings,
+): (kill: Kill) => number {
+	const targets = itemIds.map((itemId) => getDropTarget(dataset, itemId));
+	return createEvaluator(dataset, targets, settings);
+}
+
+/** Returns the chance for the calculator's `inputs`. */
+export function calculateInputChance(dataset: Dataset, inputs: DropInputs): number {
+	return calculateDropChance(dataset, inputs, [inputs.itemId], getDropSettings(inputs));
+}
+
 /** Returns the chance that one kill drops at least one of `itemIds`. */
 export function calculateDropChance(
 	dataset: Dataset,
@@ -23,8 +38,8 @@ export function calculateDropChance(
 	itemIds: string[],
 	settings: DropSettings,
 ): number {
-	const targets = itemIds.map((itemId) => getDropTarget(dataset, itemId));
-	return createEvaluator(dataset, targets, settings)(resolveKill(dataset, source, settings));
+	const evaluateKill = createItemEvaluator(dataset, itemIds, settings);
+	return evaluateKill(resolveKill(dataset, source, settings));
 }
 
 /** Returns the chance of at least one `baseCode` in each quality that can occur. */

@@ -1,7 +1,7 @@
 import { findBaseItem } from "@/data/lookups/catalogue";
 import type { Dataset } from "@/data/types/dataset";
 import {
-	calculateDropChance,
+	calculateInputChance,
 	calculateQualityChances,
 	getDropTarget,
 	type QualityChance,
@@ -28,7 +28,7 @@ export interface DropReport {
 export function createDropReport(dataset: Dataset, inputs: DropInputs): DropReport {
 	const { itemId } = inputs;
 	const settings = getDropSettings(inputs);
-	const chance = calculateDropChance(dataset, inputs, [itemId], settings);
+	const chance = calculateInputChance(dataset, inputs);
 	const baseItem = findBaseItem(dataset, getDropTarget(dataset, itemId).baseCode);
 	const qualityRows = baseItem
 		? calculateQualityChances(dataset, inputs, baseItem.code, settings)
@@ -36,10 +36,9 @@ export function createDropReport(dataset: Dataset, inputs: DropInputs): DropRepo
 
 	return {
 		chance,
-		impossibilityReason:
-			chance === 0 ? explainImpossibleDrop(dataset, inputs, itemId, settings) : null,
+		impossibilityReason: chance === 0 ? explainImpossibleDrop(dataset, inputs) : null,
 		qualities:
 			baseItem && qualityRows.length > 0 ? { baseName: baseItem.name, rows: qualityRows } : null,
-		effects: getSettingEffects(dataset, inputs, itemId, settings),
+		effects: getSettingEffects(dataset, inputs),
 	};
 }

@@ -1,6 +1,6 @@
 import sortBy from "lodash/sortBy";
 import { formatBaseType, MISC_CATEGORY_LABELS } from "@/data/labels";
-import { findBaseItem, findItem, getBaseItem } from "@/data/lookups/catalogue";
+import { findBaseItem, findItem, getBaseItem, listOrdinaryBases } from "@/data/lookups/catalogue";
 import { findMiscItem } from "@/data/lookups/drops";
 import { memoizeByReference } from "@/data/memoizeByReference";
 import type { BaseCategory, BaseItem, Item, ItemKind } from "@/data/types/catalogue";
@@ -91,12 +91,16 @@ export const listDropItems = memoizeByReference((dataset: Dataset) => {
 	const dropItems = [
 		...dataset.items.map((item) => describeItem(dataset, item)),
 		...dataset.miscItems.map(describeMiscItem),
-		...sortBy(dataset.baseItems, ({ name }) => name).map(describeBaseItem),
+		...sortBy(listOrdinaryBases(dataset), ({ name }) => name).map(describeBaseItem),
 	];
 	return moveIdsToFront(dropItems, POPULAR_ITEM_IDS);
 });
 
-export const searchDropItems = createSearch(listDropItems, ({ name, description }) => ({
-	name,
-	keywords: [description],
-}));
+export const searchDropItems = createSearch(
+	listDropItems,
+	({ id, name, description }, dataset) => ({
+		name,
+		keywords: [description],
+		getFallbackKeywords: () => findItem(dataset, id)?.stats.map(({ text }) => text) ?? [],
+	}),
+);

@@ -1,10 +1,11 @@
+import compact from "lodash/compact";
 import groupBy from "lodash/groupBy";
 import sortBy from "lodash/sortBy";
 import uniq from "lodash/uniq";
 import { DIFFICULTY_LABELS } from "@/data/labels";
 import { memoizeByReference } from "@/data/memoizeByReference";
 import type { Dataset } from "@/data/types/dataset";
-import type { AreaSpawns, MonsterKind } from "@/data/types/drops";
+import { MONSTER_VARIANTS, type AreaSpawns, type MonsterKind } from "@/data/types/drops";
 import { DIFFICULTIES } from "@/data/types/game";
 import { moveIdsToFront } from "../common/moveIdsToFront";
 import { createSearch } from "../search/createSearch";
@@ -48,14 +49,16 @@ function groupSpawnsByMonster(dataset: Dataset): Map<string, AreaSpawns[]> {
 	return spawnsByMonsterId;
 }
 
-function describeLocation(dataset: Dataset, spawns: AreaSpawns[]): string {
-	const areaNames = uniq(spawns.map((areaSpawns) => getSourceAreaName(dataset, areaSpawns))).join(
-		", ",
-	);
+function describeLocation(dataset: Dataset, monsterId: string, spawns: AreaSpawns[]): string {
 	const difficulties = uniq(spawns.map(({ difficulty }) => DIFFICULTY_LABELS[difficulty]));
-	return difficulties.length === DIFFICULTIES.length
-		? areaNames
-		: `${difficulties.join(" and ")} · ${areaNames}`;
+	const variants = MONSTER_VARIANTS.filter((variant) =>
+		spawns.some(({ monsterIds }) => monsterIds[variant]?.includes(monsterId)),
+	);
+	return compact([
+		variants.every((variant) => variant === "minion") && "Minion",
+		difficulties.length < DIFFICULTIES.length && difficulties.join(" and "),
+		uniq(spawns.map((areaSpawns) => getSourceAreaName(dataset, areaSpawns))).join(", "),
+	]).join(" · ");
 }
 
 /** Some areas hold several kinds of one monster, such as a fire and a cold Horror Mage. */
@@ -75,7 +78,7 @@ const listMonsterOptions = memoizeByReference((dataset: Dataset) => {
 		id,
 		name,
 		kind,
-		location: describeLocation(dataset, spawnsByMonsterId.get(id) ?? []),
+		location: describeLocation(dataset, id, spawnsByMonsterId.get(id) ?? []),
 	}));
 	const distinctOptions = Object.values(
 		groupBy(options, ({ name, location }) => name + location),

@@ -1,7 +1,6 @@
 import type { Dataset } from "@/data/types/dataset";
-import { calculateDropChance } from "./calculateDropChance";
-import { MAGIC_FIND_RANGE, PLAYER_COUNT_RANGE } from "./dropInputs";
-import type { DropSettings, DropSource } from "./types";
+import { calculateInputChance } from "./calculateDropChance";
+import { MAGIC_FIND_RANGE, PLAYER_COUNT_RANGE, type DropInputs } from "./dropInputs";
 
 // Below this relative difference two chances differ only by floating-point rounding.
 const EQUALITY_TOLERANCE = 1e-9;
@@ -15,8 +14,6 @@ export interface SettingEffects {
 	morePlayers: SettingEffect;
 	/** From no magic find to the maximum. */
 	magicFind: SettingEffect;
-	/** From the current magic find to the maximum. */
-	moreMagicFind: SettingEffect;
 }
 
 function compareChances(chanceBefore: number, chanceAfter: number): SettingEffect {
@@ -26,24 +23,21 @@ function compareChances(chanceBefore: number, chanceAfter: number): SettingEffec
 	return chanceAfter > chanceBefore ? "raises" : "lowers";
 }
 
-export function getSettingEffects(
-	dataset: Dataset,
-	source: DropSource,
-	itemId: string,
-	settings: DropSettings,
-): SettingEffects {
-	const calculateWith = (changes: Partial<DropSettings>): number =>
-		calculateDropChance(dataset, source, [itemId], { ...settings, ...changes });
-	const currentChance = calculateWith({});
-	const fullPartyChance = calculateWith({
-		players: PLAYER_COUNT_RANGE.max,
-		partyNear: PLAYER_COUNT_RANGE.max,
-	});
-	const maxMagicFindChance = calculateWith({ magicFind: MAGIC_FIND_RANGE.max });
+export function getSettingEffects(dataset: Dataset, inputs: DropInputs): SettingEffects {
+	function getEffect(
+		changesBefore: Partial<DropInputs>,
+		changesAfter: Partial<DropInputs>,
+	): SettingEffect {
+		return compareChances(
+			calculateInputChance(dataset, { ...inputs, ...changesBefore }),
+			calculateInputChance(dataset, { ...inputs, ...changesAfter }),
+		);
+	}
+
+	const fullParty = { players: PLAYER_COUNT_RANGE.max, partyNear: PLAYER_COUNT_RANGE.max };
 	return {
-		players: compareChances(calculateWith({ players: 1, partyNear: 1 }), fullPartyChance),
-		morePlayers: compareChances(currentChance, fullPartyChance),
-		magicFind: compareChances(calculateWith({ magicFind: 0 }), maxMagicFindChance),
-		moreMagicFind: compareChances(currentChance, maxMagicFindChance),
+		players: getEffect({ players: 1, partyNear: 1 }, fullParty),
+		morePlayers: getEffect({}, fullParty),
+		magicFind: getEffect({ mf: 0 }, { mf: MAGIC_FIND_RANGE.max }),
 	};
 }

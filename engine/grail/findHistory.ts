@@ -1,5 +1,6 @@
 import countBy from "lodash/countBy";
 import orderBy from "lodash/orderBy";
+import union from "lodash/union";
 import type { Item } from "@/data/types/catalogue";
 import { countDaysBetween, type CalendarDate } from "../common/calendarDates";
 import type { GrailEntries } from "./grailEntries";
@@ -51,7 +52,7 @@ export function getFindHistory(
 	const firstDate = datedFinds.at(-1)?.foundAt ?? null;
 	const findCountsByDate = countBy(datedFinds, ({ foundAt }) => foundAt);
 	// A change of time zone can put a find after today, so today is not always the last date.
-	const dates = Object.keys({ [today]: 0, ...findCountsByDate }).sort();
+	const dates = union([today], Object.keys(findCountsByDate)).sort();
 
 	let total: DailyTotal = { dayIndex: 0, foundCount: undatedCount };
 	const totals = [total];

@@ -1,6 +1,6 @@
 import sortBy from "lodash/sortBy";
 import { BASE_CATEGORY_LABELS } from "@/data/labels";
-import { getBaseItem } from "@/data/lookups/catalogue";
+import { getBaseItem, listOrdinaryBases } from "@/data/lookups/catalogue";
 import type { BaseItem, Item, Slot, Tier } from "@/data/types/catalogue";
 import type { Dataset } from "@/data/types/dataset";
 import { CHARACTER_LEVEL_RANGE } from "@/data/types/game";
@@ -46,10 +46,7 @@ const searchItems = createSearch(
 	},
 );
 
-const searchBaseItems = createSearch(
-	(dataset: Dataset) => dataset.baseItems,
-	({ name }) => ({ name }),
-);
+const searchBaseItems = createSearch(listOrdinaryBases, ({ name }) => ({ name }));
 
 function matchesFilters({ slot, tier, reqLevel }: Item | BaseItem, filters: ItemFilters): boolean {
 	return (

@@ -3,8 +3,9 @@ import { ITEM_KINDS, type Item, type ItemKind, type Runeword } from "@/data/type
 import type { Dataset } from "@/data/types/dataset";
 import { isItemFound, type GrailEntries } from "../grail/grailEntries";
 import { countMissingRunes, isMakeable, type RuneCounts } from "../runewords/runeCounts";
+import { listRunewordsForBase } from "../runewords/runewordBases";
 
-/** What a base is worth to one player. */
+/** The items and runewords that use one base, compared with the grail and the stash. */
 export interface BaseItemUses {
 	/** The unique and set items on the base. */
 	items: Item[];
@@ -23,7 +24,7 @@ export function getBaseItemUses(
 ): BaseItemUses {
 	const items = dataset.items.filter((item) => item.baseCode === baseCode);
 	const missingItems = items.filter((item) => item.inGrail && !isItemFound(entries, item.id));
-	const runewords = dataset.runewords.filter(({ baseCodes }) => baseCodes.includes(baseCode));
+	const runewords = listRunewordsForBase(dataset, baseCode);
 	return {
 		items,
 		missingKinds: ITEM_KINDS.filter((kind) => missingItems.some((item) => item.kind === kind)),

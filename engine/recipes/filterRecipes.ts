@@ -36,6 +36,7 @@ const searchRecipeText = createSearch(
 			...recipe.stats.map(({ text }) => text),
 			RECIPE_GROUP_LABELS[recipe.group],
 		],
+		getFallbackKeywords: () => [recipe.notes],
 	}),
 );
 

@@ -1,20 +1,20 @@
 import sortBy from "lodash/sortBy";
 import uniq from "lodash/uniq";
-import { BASE_CATEGORY_LABELS } from "@/data/labels";
+import { BASE_CATEGORY_LABELS, SLOT_LABELS } from "@/data/labels";
 import { getRune } from "@/data/lookups/catalogue";
-import type { BaseCategory, Runeword } from "@/data/types/catalogue";
+import type { Runeword } from "@/data/types/catalogue";
 import type { Dataset } from "@/data/types/dataset";
 import { CHARACTER_LEVEL_RANGE } from "@/data/types/game";
 import { getRangeError, type FieldErrors } from "../common/fieldErrors";
 import { createSearch } from "../search/createSearch";
 import { isMakeable, type RuneCounts } from "./runeCounts";
-import { getFittingBases } from "./runewordBases";
+import { getFittingBases, type BaseFilter } from "./runewordBases";
 
 export type RunewordSort = "level" | "name";
 
 /** Null and false mean that a filter is off. */
 export interface RunewordFilters {
-	baseCategory: BaseCategory | null;
+	baseCategory: BaseFilter | null;
 	sockets: number | null;
 	runeCode: string | null;
 	maxLevel: number | null;
@@ -55,22 +55,29 @@ const searchRunewords = createSearch(
 			name: runeword.name,
 			keywords: [
 				...runeword.aliases,
-				...runeword.runes.map((code) => getRune(dataset, code).name),
+				...runeword.runes.map((code) => `${getRune(dataset, code).name} Rune`),
+				`${runeword.sockets} sockets`,
+				`${runeword.sockets}os`,
+				...uniq(fittingBases.map(({ slot }) => SLOT_LABELS[slot])),
 				...runeword.bases,
 				...uniq(fittingBases.map(({ category }) => BASE_CATEGORY_LABELS[category])),
 			],
 			details: Object.values(runeword.stats).flatMap((lines) => lines.map(({ text }) => text)),
-			fallbackKeywords: fittingBases.map(({ name }) => name),
+			getFallbackKeywords: () => fittingBases.map(({ name }) => name),
 		};
 	},
 );
 
-/** Search results are ordered by relevance, so `sort` applies only without `searchText`. */
+/** With `searchText`, the sort "level" puts the best matches first. */
 export function filterRunewords(dataset: Dataset, query: RunewordQuery): Runeword[] {
 	const { searchText, filters, sort, runeCounts, favouriteIds } = query;
 	const categoryCodes = new Set(
 		dataset.baseItems
-			.filter(({ category }) => category === filters.baseCategory)
+			.filter(({ category, slot }) =>
+				filters.baseCategory === "anyWeapon"
+					? slot === "weapon"
+					: category === filters.baseCategory,
+			)
 			.map(({ code }) => code),
 	);
 	const runewords = searchRunewords(dataset, searchText).filter(
@@ -84,5 +91,5 @@ export function filterRunewords(dataset: Dataset, query: RunewordQuery): Runewor
 			(!filters.isMakeableOnly || isMakeable(runeword, runeCounts)) &&
 			(!filters.isFavouritesOnly || favouriteIds.includes(runeword.id)),
 	);
-	return sort === "name" && searchText === "" ? sortBy(runewords, ({ name }) => name) : runewords;
+	return sort === "name" ? sortBy(runewords, ({ name }) => name) : runewords;
 }

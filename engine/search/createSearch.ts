@@ -1,3 +1,4 @@
+import once from "lodash/once";
 import uniq from "lodash/uniq";
 import { matchSorter, rankings } from "match-sorter";
 import { memoizeByReference } from "@/data/memoizeByReference";
@@ -11,8 +12,8 @@ export interface SearchFields {
 	keywords?: string[];
 	/** Sentences, such as bonuses. */
 	details?: string[];
-	/** Matched only when no other field matches, so that "Ber" does not find "Berserker Axe". */
-	fallbackKeywords?: string[];
+	/** Called only when no other field matches, so that "Ber" does not find "Berserker Axe". */
+	getFallbackKeywords?: () => string[];
 }
 
 /** A record's normalized text. In the last three fields every word has a space before it. */
@@ -21,7 +22,7 @@ interface SearchDocument<Row> {
 	name: string;
 	keywordText: string;
 	detailText: string;
-	fallbackText: string;
+	getFallbackText: () => string;
 }
 
 /** The spellings of one query word: as typed, and expanded when it is an abbreviation. */
@@ -41,13 +42,13 @@ function joinLines(lines: string[]): string {
 }
 
 function createDocument<Row>(row: Row, fields: SearchFields): SearchDocument<Row> {
-	const { name, keywords = [], details = [], fallbackKeywords = [] } = fields;
+	const { name, keywords = [], details = [], getFallbackKeywords } = fields;
 	return {
 		row,
 		name: normalizeText(name),
 		keywordText: joinLines([name, ...keywords]),
 		detailText: joinLines(details),
-		fallbackText: joinLines(fallbackKeywords),
+		getFallbackText: once(() => joinLines(getFallbackKeywords?.() ?? [])),
 	};
 }
 
@@ -82,8 +83,8 @@ function matchLoosely<Row>(
 	terms: SearchTerm[],
 	phrase: string,
 ): SearchDocument<Row>[] {
-	const fallbackMatches = documents.filter(({ fallbackText }) =>
-		hasWordStart(fallbackText, [phrase]),
+	const fallbackMatches = documents.filter(({ getFallbackText }) =>
+		hasWordStart(getFallbackText(), [phrase]),
 	);
 	if (fallbackMatches.length > 0) {
 		return fallbackMatches;
@@ -110,7 +111,12 @@ function searchDocuments<Row>(
 	const detailMatches = documents.filter(({ detailText }) =>
 		hasWordStart(detailText, [expandedQuery]),
 	);
-	const matches = [...new Set([...nameMatches, ...keywordMatches, ...detailMatches])];
+	// The abbreviation "bo" means the bonus Battle Orders more than the keyword "Body armor".
+	const otherMatches =
+		expandedQuery === normalizedQuery
+			? [...keywordMatches, ...detailMatches]
+			: [...detailMatches, ...keywordMatches];
+	const matches = [...new Set([...nameMatches, ...otherMatches])];
 
 	return matches.length > 0 ? matches : matchLoosely(documents, terms, expandedQuery);
 }

@@ -116,7 +116,9 @@ it.each([
 it("says what 50 more magic find would add", async () => {
 	await openCalculator({ mf: 300 });
 
-	expect(screen.getByText("50 more magic find gives 1 in 673: 3.7% more drops.")).toBeOnTheScreen();
+	expect(
+		screen.getByText("Another 50% magic find gives 3.7% more drops (1 in 673)."),
+	).toBeOnTheScreen();
 });
 
 it("explains the item's weight among the uniques on its base", async () => {

@@ -101,6 +101,17 @@ it("opens the drop calculator with the item preselected", async () => {
 	expect(screen.getByLabelText("Item: Windforce")).toBeOnTheScreen();
 });
 
+it("remembers a preselected item after a restart", async () => {
+	const services = await renderApp();
+	await openItem("Windforce");
+	await pressButton("Drop chance");
+
+	await restartApp(services);
+	await openScreen("Calculators", "Drop calculator");
+
+	expect(screen.getByLabelText("Item: Windforce")).toBeOnTheScreen();
+});
+
 it("counts the found pieces on the set screen", async () => {
 	await renderAppWithData({ grail: [createFind(TAL_RASHAS_GUARDIANSHIP)] });
 	await openItem("Tal Rasha's Guardianship");

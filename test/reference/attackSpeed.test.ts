@@ -37,13 +37,18 @@ const LIST_BUILDERS_BY_AXIS = {
 
 it.each(cases)(
 	"$id: $form $classId, $skillId with $weaponCode",
-	({ skillId, ias = 0, effects = {}, axis = "ias", maxIas, expected, ...otherFields }) => {
-		const storedInputs = breakpointInputsSchema.parse({ ...otherFields, skill: skillId, ias });
+	({ skillId, ias = 0, skillIas = 0, effects, axis = "ias", maxIas, expected, ...otherFields }) => {
+		const storedInputs = breakpointInputsSchema.parse({
+			...otherFields,
+			skill: skillId,
+			ias,
+			skillIas,
+		});
 		const inputs = resolveBreakpointInputs(dataset, storedInputs);
 
 		const breakpoints = LIST_BUILDERS_BY_AXIS[axis](inputs);
 
-		expect(calculateSkillIas(dataset, effects)).toBe(inputs.skillIas);
+		expect(effects ? calculateSkillIas(dataset, effects) : inputs.skillIas).toBe(skillIas);
 		expect(breakpoints.filter((row) => row.ias <= maxIas)).toEqual(
 			expected.map((row) => ({ ias: row.ias, frames: castArray(row.frames) })),
 		);

@@ -14,7 +14,7 @@ import { readTrackerFinds } from "@/engine/backup/readTrackerFinds";
 import { parseJson } from "@/engine/common/parseJson";
 import { calculateMercenaryStats, listMercenarySkills } from "@/engine/mercenaries/mercenaryStats";
 import { filterRecipes } from "@/engine/recipes/filterRecipes";
-import { catalogueReference, expandByRuleset, totalCases } from "./catalogueCases";
+import { catalogueReference, testEachRecord, totalCases } from "./catalogueCases";
 import { readReferenceFile } from "./referenceFiles";
 
 function getStatTexts(stats: Runeword["stats"]) {
@@ -49,7 +49,8 @@ it.each(totalCases)("$ruleset total of $name", ({ ruleset, name, expected }) => 
 	expect(calculateTotals(loadDataset(ruleset))[name]).toEqual(expected);
 });
 
-it.each(expandByRuleset(catalogueReference.runes))(
+testEachRecord(
+	catalogueReference.runes,
 	"$ruleset rune $expected.name",
 	({ ruleset, expected }) => {
 		const rune = getRune(loadDataset(ruleset), expected.code);
@@ -58,7 +59,8 @@ it.each(expandByRuleset(catalogueReference.runes))(
 	},
 );
 
-it.each(expandByRuleset(catalogueReference.runewords))(
+testEachRecord(
+	catalogueReference.runewords,
 	"$ruleset runeword $expected.name",
 	({ ruleset, expected }) => {
 		const dataset = loadDataset(ruleset);
@@ -70,10 +72,12 @@ it.each(expandByRuleset(catalogueReference.runewords))(
 			baseItemCount: runeword.baseCodes.length,
 			stats: getStatTexts(runeword.stats),
 		}).toMatchObject({ ...expected, baseItemCount: expected.baseItemCount[ruleset] });
+		expect(getStatTexts(runeword.stats)).toEqual(expected.stats);
 	},
 );
 
-it.each(expandByRuleset(catalogueReference.items))(
+testEachRecord(
+	catalogueReference.items,
 	"$ruleset item $expected.name",
 	({ ruleset, expected }) => {
 		const dataset = loadDataset(ruleset);
@@ -83,28 +87,28 @@ it.each(expandByRuleset(catalogueReference.items))(
 	},
 );
 
-it.each(expandByRuleset(catalogueReference.sets))(
-	"$ruleset set $expected.name",
-	({ ruleset, expected }) => {
-		expect(getItemSet(loadDataset(ruleset), expected.name)).toEqual(expected);
-	},
-);
+testEachRecord(catalogueReference.sets, "$ruleset set $expected.name", ({ ruleset, expected }) => {
+	expect(getItemSet(loadDataset(ruleset), expected.name)).toEqual(expected);
+});
 
-it.each(expandByRuleset(catalogueReference.baseItems))(
+testEachRecord(
+	catalogueReference.baseItems,
 	"$ruleset base item $expected.name",
 	({ ruleset, expected }) => {
 		expect(getBaseItem(loadDataset(ruleset), expected.code)).toMatchObject(expected);
 	},
 );
 
-it.each(expandByRuleset(catalogueReference.areas))(
+testEachRecord(
+	catalogueReference.areas,
 	"$ruleset area $expected.name",
 	({ ruleset, expected }) => {
 		expect(getArea(loadDataset(ruleset), expected.id)).toMatchObject(expected);
 	},
 );
 
-it.each(expandByRuleset(catalogueReference.mercenaries))(
+testEachRecord(
+	catalogueReference.mercenaries,
 	"$ruleset mercenary $expected.id hired in $expected.hireDifficulty at level $expected.level",
 	({
 		ruleset,
@@ -120,7 +124,8 @@ it.each(expandByRuleset(catalogueReference.mercenaries))(
 	},
 );
 
-it.each(expandByRuleset(catalogueReference.recipes))(
+testEachRecord(
+	catalogueReference.recipes,
 	"$ruleset recipe $expected.id",
 	({ ruleset, expected }) => {
 		const recipes = filterRecipes(loadDataset(ruleset), "", null);

@@ -6,7 +6,11 @@ type ExpectedRecord<Fields> = Fields & { rulesets: Ruleset[] };
 interface CatalogueReference {
 	totals: Record<Ruleset, Record<string, unknown>>;
 	runes: ExpectedRecord<{ code: string }>[];
-	runewords: ExpectedRecord<{ id: string; baseItemCount: Record<Ruleset, number> }>[];
+	runewords: ExpectedRecord<{
+		id: string;
+		baseItemCount: Record<Ruleset, number>;
+		stats: object;
+	}>[];
 	items: ExpectedRecord<{ id: string }>[];
 	sets: ExpectedRecord<{ name: string }>[];
 	baseItems: ExpectedRecord<{ code: string }>[];
@@ -25,11 +29,22 @@ export const catalogueReference = JSON.parse(
 	readReferenceFile("catalogue.json"),
 ) as CatalogueReference;
 
-/** Returns one case for each record and each ruleset in which the record holds. */
-export function expandByRuleset<Fields>(records: ExpectedRecord<Fields>[]) {
-	return records.flatMap(({ rulesets, ...expected }) =>
+/** Defines one test for each record and each ruleset in which the record holds. */
+export function testEachRecord<Fields>(
+	records: ExpectedRecord<Fields>[],
+	title: string,
+	runCase: (testCase: {
+		ruleset: Ruleset;
+		expected: Omit<ExpectedRecord<Fields>, "rulesets">;
+	}) => void,
+) {
+	const cases = records.flatMap(({ rulesets, ...expected }) =>
 		rulesets.map((ruleset) => ({ ruleset, expected })),
 	);
+	// it.each rejects an empty table, and a case file can have an empty section.
+	if (cases.length > 0) {
+		it.each(cases)(title, runCase);
+	}
 }
 
 export const totalCases = RULESETS.flatMap((ruleset) =>

@@ -9,8 +9,8 @@ import { NumberField } from "@/components/ui/NumberField";
 import { SegmentedField } from "@/components/ui/SegmentedField";
 import { Column } from "@/components/ui/Stack";
 import { StepperField } from "@/components/ui/StepperField";
+import type { ApplicableSettings } from "@/engine/drops/applicableSettings";
 import { HERALD_TIER_RANGE, PLAYER_COUNT_RANGE, type DropInputs } from "@/engine/drops/dropInputs";
-import type { ApplicableSettings } from "@/engine/drops/sourceOptions";
 import { useColumnCount } from "@/hooks/useColumnCount";
 import type { ValidatedInputs } from "@/hooks/useValidatedInputs";
 
@@ -27,15 +27,19 @@ const HERALD_TIER_OPTIONS = [
 
 interface DropSettingsFieldsProps {
 	form: ValidatedInputs<DropInputs>;
-	applicable: ApplicableSettings;
+	applicableSettings: ApplicableSettings;
 }
 
-export function DropSettingsFields({ form, applicable }: DropSettingsFieldsProps): ReactElement {
+export function DropSettingsFields({
+	form,
+	applicableSettings,
+}: DropSettingsFieldsProps): ReactElement {
 	const { draft, errors, updateInputs } = form;
 	const columnCount = useColumnCount(MIN_FIELD_WIDTH, 3);
 	const isTerrorized = draft.terrorCharacterLevel !== null;
 	// An invalid level blocks every result, so its field stays visible until it is corrected.
-	const offersTerrorZone = applicable.terrorZone || errors.terrorCharacterLevel !== undefined;
+	const isTerrorZoneVisible =
+		applicableSettings.terrorZone || errors.terrorCharacterLevel !== undefined;
 
 	return (
 		<Column gap="sm">
@@ -66,7 +70,7 @@ export function DropSettingsFields({ form, applicable }: DropSettingsFieldsProps
 				Party near counts you too, so it is 1 when you play alone.
 			</AppText>
 			<ChipWrap>
-				{offersTerrorZone && (
+				{isTerrorZoneVisible && (
 					<Chip
 						label="Terror zone"
 						isSelected={isTerrorized}
@@ -75,14 +79,14 @@ export function DropSettingsFields({ form, applicable }: DropSettingsFieldsProps
 						}
 					/>
 				)}
-				{applicable.questDrop && (
+				{applicableSettings.questDrop && (
 					<Chip
 						label="Quest drop"
 						isSelected={draft.questDrop}
 						onPress={() => updateInputs({ questDrop: !draft.questDrop })}
 					/>
 				)}
-				{applicable.ladder && (
+				{applicableSettings.ladder && (
 					<Chip
 						label="Non-ladder"
 						isSelected={!draft.ladder}
@@ -90,7 +94,7 @@ export function DropSettingsFields({ form, applicable }: DropSettingsFieldsProps
 					/>
 				)}
 			</ChipWrap>
-			{offersTerrorZone && isTerrorized && (
+			{isTerrorZoneVisible && isTerrorized && (
 				<>
 					<NumberField
 						label="Character level"
@@ -99,7 +103,7 @@ export function DropSettingsFields({ form, applicable }: DropSettingsFieldsProps
 						onChange={(level) => updateInputs({ terrorCharacterLevel: level ?? NaN })}
 					/>
 					<FieldErrorList messages={[errors.terrorCharacterLevel]} />
-					{applicable.heraldTier && (
+					{applicableSettings.heraldTier && (
 						<SegmentedField
 							label="Herald tier"
 							options={HERALD_TIER_OPTIONS}

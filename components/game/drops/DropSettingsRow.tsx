@@ -7,9 +7,9 @@ import { Sheet } from "@/components/ui/Sheet";
 import { SheetBody } from "@/components/ui/SheetBody";
 import { RULESET_LABELS } from "@/data/labels";
 import { hasFieldErrors } from "@/engine/common/fieldErrors";
+import type { ApplicableSettings } from "@/engine/drops/applicableSettings";
 import { describeDropSettings } from "@/engine/drops/describeDropSettings";
 import { getDropSettings, validateDropInputs, type DropInputs } from "@/engine/drops/dropInputs";
-import type { ApplicableSettings } from "@/engine/drops/sourceOptions";
 import { useDataset } from "@/hooks/useDataset";
 import { useDisclosure } from "@/hooks/useDisclosure";
 import { useValidatedInputs } from "@/hooks/useValidatedInputs";
@@ -17,7 +17,7 @@ import { DropSettingsFields } from "./DropSettingsFields";
 
 interface DropSettingsRowProps {
 	inputs: DropInputs;
-	applicable: ApplicableSettings;
+	applicableSettings: ApplicableSettings;
 	/** Called with valid inputs only. */
 	onChange: (inputs: DropInputs) => void;
 }
@@ -28,7 +28,7 @@ interface DropSettingsFormProps extends DropSettingsRowProps {
 
 function DropSettingsForm({
 	inputs,
-	applicable,
+	applicableSettings,
 	onChange,
 	onDone,
 }: DropSettingsFormProps): ReactElement {
@@ -39,7 +39,7 @@ function DropSettingsForm({
 				<Button label="Done" isFlexible isDisabled={hasFieldErrors(form.errors)} onPress={onDone} />
 			}
 		>
-			<DropSettingsFields form={form} applicable={applicable} />
+			<DropSettingsFields form={form} applicableSettings={applicableSettings} />
 		</SheetBody>
 	);
 }
@@ -53,7 +53,7 @@ export function DropSettingsRow(props: DropSettingsRowProps): ReactElement {
 			<ListRow
 				leading={<IconTile icon={SlidersHorizontal} color="blue" />}
 				fieldLabel="Drop settings"
-				title={describeDropSettings(getDropSettings(props.inputs), props.applicable)}
+				title={describeDropSettings(getDropSettings(props.inputs), props.applicableSettings)}
 				subtitle={RULESET_LABELS[ruleset]}
 				onPress={sheet.onOpen}
 			/>

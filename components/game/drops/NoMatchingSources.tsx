@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ALL_SOURCE_FILTERS, type SourceFilters } from "@/engine/drops/rankings/rankDropSources";
+import { ALL_SOURCE_FILTERS, type SourceFilters } from "@/engine/drops/rankings/filterRanking";
 
 interface NoMatchingSourcesProps {
 	onChangeFilters: (filters: SourceFilters) => void;

@@ -7,12 +7,14 @@ import { SegmentedField } from "@/components/ui/SegmentedField";
 import { Column } from "@/components/ui/Stack";
 import { DIFFICULTY_LABELS } from "@/data/labels";
 import { DIFFICULTIES } from "@/data/types/game";
-import type { SourceFilters } from "@/engine/drops/rankings/rankDropSources";
+import type { SourceFilters } from "@/engine/drops/rankings/filterRanking";
+import type { RankedSources } from "@/engine/drops/rankings/rankDropSources";
 import { SOURCE_KINDS } from "@/engine/drops/rankings/sourceGroups";
 
 const KIND_OPTIONS = createOptions(SOURCE_KINDS, {
 	boss: "Bosses",
 	superUnique: "Super uniques",
+	herald: "Heralds",
 	pack: "Packs",
 	normal: "Normal monsters",
 });
@@ -22,11 +24,19 @@ const DIFFICULTY_OPTIONS = [
 ];
 
 interface SourceFilterFieldsProps {
+	/** Unfiltered. The Heralds filter appears only when it has a herald. */
+	ranking: RankedSources[];
 	filters: SourceFilters;
 	onChange: (filters: SourceFilters) => void;
 }
 
-export function SourceFilterFields({ filters, onChange }: SourceFilterFieldsProps): ReactElement {
+export function SourceFilterFields({
+	ranking,
+	filters,
+	onChange,
+}: SourceFilterFieldsProps): ReactElement {
+	const hasHeralds = ranking.some(({ groups }) => groups[0].kind === "herald");
+	const kindOptions = KIND_OPTIONS.filter(({ value }) => hasHeralds || value !== "herald");
 	return (
 		<Column gap="xs">
 			<SegmentedField
@@ -36,7 +46,7 @@ export function SourceFilterFields({ filters, onChange }: SourceFilterFieldsProp
 				onChange={(difficulty) => onChange({ ...filters, difficulty })}
 			/>
 			<ChipScroller>
-				{KIND_OPTIONS.map(({ value, label }) => (
+				{kindOptions.map(({ value, label }) => (
 					<Chip
 						key={value}
 						label={label}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { getRankingSettings } from "@/engine/drops/sourceOptions";
+import { getApplicableRankingSettings } from "@/engine/drops/applicableSettings";
 import { useDataset } from "@/hooks/useDataset";
 import { useStoredDropInputs, useStores } from "@/hooks/useStores";
 import { DropSettingsRow } from "./DropSettingsRow";
@@ -12,7 +12,7 @@ export function StoredDropSettingsRow(): ReactElement {
 	return (
 		<DropSettingsRow
 			inputs={inputs}
-			applicable={getRankingSettings(dataset)}
+			applicableSettings={getApplicableRankingSettings(dataset)}
 			onChange={(nextInputs) => dropInputs.setState(nextInputs)}
 		/>
 	);

@@ -32,7 +32,7 @@ export function FindEditorSheet({ item, onClose }: FindEditorSheetProps): ReactE
 	);
 	const [foundAt, setFoundAt] = useState(savedEntry.foundAt);
 	const [note, setNote] = useState(savedEntry.note);
-	const [isDiscardOffered, setIsDiscardOffered] = useState(false);
+	const [isDiscardPromptVisible, setIsDiscardPromptVisible] = useState(false);
 	const noteLength = getNoteLength(note);
 	const isNoteTooLong = noteLength > MAX_NOTE_LENGTH;
 
@@ -45,19 +45,19 @@ export function FindEditorSheet({ item, onClose }: FindEditorSheetProps): ReactE
 		if (foundAt === savedEntry.foundAt && note === savedEntry.note) {
 			onClose();
 		} else {
-			setIsDiscardOffered(true);
+			setIsDiscardPromptVisible(true);
 		}
 	}
 
 	return (
 		<Sheet
 			control={{ isOpen: true, onClose: requestClose }}
-			title={isDiscardOffered ? "Save your changes?" : "Edit find"}
+			title={isDiscardPromptVisible ? "Save your changes?" : "Edit find"}
 		>
 			<SheetBody
 				actions={
 					<>
-						{isDiscardOffered && (
+						{isDiscardPromptVisible && (
 							<Button label="Discard" variant="secondary" isFlexible onPress={onClose} />
 						)}
 						<Button label="Save" isDisabled={isNoteTooLong} isFlexible onPress={saveFind} />

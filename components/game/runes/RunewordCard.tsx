@@ -5,6 +5,7 @@ import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Stack";
 import { getRune } from "@/data/lookups/catalogue";
 import type { Runeword } from "@/data/types/catalogue";
+import { formatBaseTypes } from "@/engine/runewords/runewordBases";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useDataset } from "@/hooks/useDataset";
 import { LadderBadge } from "./LadderBadge";
@@ -32,7 +33,7 @@ export function RunewordCard({ runeword }: RunewordCardProps): ReactElement {
 					</Row>
 				</Row>
 				<AppText variant="detail">
-					{runeword.sockets} sockets · {runeword.bases.join(", ")}
+					{runeword.sockets} sockets · {formatBaseTypes(runeword)}
 				</AppText>
 				<Row gap="sm" canWrap>
 					{runes.map((rune, socketIndex) => (

@@ -2,6 +2,7 @@ import { loadDataset } from "@/data/loadDataset";
 import type { Ruleset } from "@/data/types/game";
 import { HELL_ANDARIEL, HELL_COUNTESS, HELL_PINDLESKIN } from "@/test/drops/dropFixtures";
 import {
+	ANNIHILUS,
 	COLD_RUPTURE,
 	HELLFIRE_TORCH,
 	IST,
@@ -38,7 +39,12 @@ it.each<{ inputs: Partial<DropInputs>; ruleset?: Ruleset; expected: string }>([
 	{ inputs: { itemId: COW_KINGS_HORNS }, expected: "Only the cows" },
 	{ inputs: { itemId: COLD_RUPTURE }, expected: "only in a terror zone" },
 	{ inputs: { itemId: HELLFIRE_TORCH }, expected: "Uber Tristram" },
-	{ inputs: { itemId: KEY_OF_TERROR }, expected: "Only certain monsters" },
+	{ inputs: { itemId: KEY_OF_TERROR }, expected: "never carries it" },
+	{ inputs: { itemId: ANNIHILUS }, expected: "Best sources shows" },
+	{
+		inputs: { itemId: COLD_RUPTURE, terrorCharacterLevel: 90, questDrop: true },
+		expected: "A quest drop never has it",
+	},
 	{
 		inputs: { itemId: ISENHARTS_CASE, ladder: false },
 		ruleset: "rotw",

@@ -7,10 +7,10 @@ import {
 	SOLO_SETTINGS,
 } from "@/test/drops/dropFixtures";
 import { HARLEQUIN_CREST, LATENT_COLD_RUPTURE } from "@/test/gameIds";
+import { getApplicableSourceSettings } from "../applicableSettings";
 import { DEFAULT_DROP_INPUTS, validateDropInputs } from "../dropInputs";
 import { searchMonsterOptions } from "../monsterOptions";
 import { resolveDropInputs } from "../resolveDropInputs";
-import { getSourceSettings } from "../sourceOptions";
 import type { DropSource } from "../types";
 
 const PIT_ARCHER: DropSource = {
@@ -70,7 +70,7 @@ describe("resolveDropInputs", () => {
 	});
 });
 
-describe("getSourceSettings", () => {
+describe("getApplicableSourceSettings", () => {
 	it.each([
 		{ source: HELL_MEPHISTO, expected: { questDrop: true } },
 		{ source: HELL_ANDARIEL, expected: { questDrop: false } },
@@ -78,7 +78,9 @@ describe("getSourceSettings", () => {
 		{ source: HELL_PINDLESKIN, expected: { heraldTier: false } },
 		{ source: DIABLO_CLONE, expected: { terrorZone: false } },
 	])("returns $expected for $source.monsterId", ({ source, expected }) => {
-		expect(getSourceSettings(loadDataset("rotw"), source, SOLO_SETTINGS)).toMatchObject(expected);
+		expect(getApplicableSourceSettings(loadDataset("rotw"), source, SOLO_SETTINGS)).toMatchObject(
+			expected,
+		);
 	});
 });
 

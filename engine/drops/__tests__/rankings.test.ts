@@ -16,6 +16,7 @@ import {
 	EL,
 	HARLEQUIN_CREST,
 	HELLFIRE_TORCH,
+	LATENT_COLD_RUPTURE,
 	ZOD,
 } from "@/test/gameIds";
 import { runToCompletion } from "@/test/runToCompletion";
@@ -25,10 +26,10 @@ import { explainUnavailableItems } from "../rankings/explainUnavailableItems";
 import {
 	DEFAULT_SOURCE_FILTERS,
 	filterRanking,
-	rankDropSources,
 	type SourceFilters,
-} from "../rankings/rankDropSources";
-import { rankLoot } from "../rankings/rankLoot";
+} from "../rankings/filterRanking";
+import { rankDropSources } from "../rankings/rankDropSources";
+import { rankGroupLoot, rankLoot } from "../rankings/rankLoot";
 
 const lod = loadDataset("lod");
 
@@ -116,6 +117,33 @@ it("includes event areas on request", () => {
 
 it("includes an event monster that is the only source", () => {
 	expect(listRowLabels(ANNIHILUS)).toEqual([["hell Diablo Clone"]]);
+});
+
+it.each([
+	{ heraldTier: null, expectedKind: "boss" },
+	{ heraldTier: 5, expectedKind: "herald" },
+])(
+	"leads a sunder charm's default ranking with a $expectedKind at heraldTier $heraldTier",
+	({ heraldTier, expectedKind }) => {
+		const settings = { ...SOLO_SETTINGS, terrorCharacterLevel: 90, heraldTier };
+
+		const ranking = runToCompletion(
+			rankDropSources(loadDataset("rotw"), [LATENT_COLD_RUPTURE], settings),
+		);
+
+		expect(filterRanking(ranking, DEFAULT_SOURCE_FILTERS)[0]?.groups[0].kind).toBe(expectedKind);
+	},
+);
+
+it("ignores questDrop in the loot of a ranked group", () => {
+	const settings = { ...SOLO_SETTINGS, questDrop: true };
+	const rows = runToCompletion(rankDropSources(lod, [HARLEQUIN_CREST], settings));
+
+	const loot = rows.flatMap(({ groups }) =>
+		runToCompletion(rankGroupLoot(lod, groups[0], [HARLEQUIN_CREST], settings)),
+	);
+
+	expect(loot.map(({ chance }) => chance)).toEqual(rows.map(({ chance }) => chance));
 });
 
 it("orders a loot table by chance and omits impossible items", () => {

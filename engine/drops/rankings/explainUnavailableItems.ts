@@ -5,10 +5,9 @@ import { getMonster } from "@/data/lookups/drops";
 import type { Dataset } from "@/data/types/dataset";
 import { CHARACTER_LEVEL_RANGE } from "@/data/types/game";
 import type { IncrementalTask } from "@/engine/common/incrementalTask";
-import { getDropTarget } from "../calculateDropChance";
-import { createEvaluator } from "../evaluator/createEvaluator";
+import { createItemEvaluator } from "../calculateDropChance";
 import { findItemRestriction } from "../explainImpossibleDrop";
-import type { DropSettings, Kill } from "../types";
+import type { DropSettings } from "../types";
 import { rankGroupLoot } from "./rankLoot";
 import { getSourceGroups, type SourceGroup } from "./sourceGroups";
 
@@ -26,14 +25,8 @@ function* findDroppingGroups(
 	settings: DropSettings,
 ): IncrementalTask<Map<string, SourceGroup>> {
 	const groupsByItemId = new Map<string, SourceGroup>();
-	const createAnyItemEvaluator = (ids: string[]): ((kill: Kill) => number) =>
-		createEvaluator(
-			dataset,
-			ids.map((id) => getDropTarget(dataset, id)),
-			settings,
-		);
 	let remainingIds = itemIds;
-	let evaluateKill = createAnyItemEvaluator(remainingIds);
+	let evaluateKill = createItemEvaluator(dataset, remainingIds, settings);
 
 	// High levels first: one such monster accounts for nearly every item.
 	for (const group of [...groups].sort(
@@ -44,7 +37,7 @@ function* findDroppingGroups(
 			const loot = yield* rankGroupLoot(dataset, group, remainingIds, settings);
 			loot.forEach(({ itemId }) => groupsByItemId.set(itemId, group));
 			remainingIds = remainingIds.filter((itemId) => !groupsByItemId.has(itemId));
-			evaluateKill = createAnyItemEvaluator(remainingIds);
+			evaluateKill = createItemEvaluator(dataset, remainingIds, settings);
 		}
 	}
 	return groupsByItemId;
@@ -56,12 +49,12 @@ export function* explainUnavailableItems(
 	itemIds: string[],
 	settings: DropSettings,
 ): IncrementalTask<UnavailableItem[]> {
-	const [eventGroups, usualGroups] = partition(
+	const [eventGroups, nonEventGroups] = partition(
 		getSourceGroups(dataset, settings),
 		({ isEvent }) => isEvent,
 	);
-	const usualDrops = yield* findDroppingGroups(dataset, itemIds, usualGroups, settings);
-	const unavailableIds = difference(itemIds, [...usualDrops.keys()]);
+	const nonEventDrops = yield* findDroppingGroups(dataset, itemIds, nonEventGroups, settings);
+	const unavailableIds = difference(itemIds, [...nonEventDrops.keys()]);
 	if (unavailableIds.length === 0) {
 		return [];
 	}

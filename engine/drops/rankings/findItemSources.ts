@@ -2,13 +2,8 @@ import type { Dataset } from "@/data/types/dataset";
 import type { IncrementalTask } from "@/engine/common/incrementalTask";
 import type { DropSettings } from "../types";
 import { explainUnavailableItems } from "./explainUnavailableItems";
-import {
-	ALL_SOURCE_FILTERS,
-	DEFAULT_SOURCE_FILTERS,
-	filterRanking,
-	rankDropSources,
-	type RankedSources,
-} from "./rankDropSources";
+import { ALL_SOURCE_FILTERS, DEFAULT_SOURCE_FILTERS, filterRanking } from "./filterRanking";
+import { rankDropSources, type RankedSources } from "./rankDropSources";
 
 export interface ItemSources {
 	ranking: RankedSources[];

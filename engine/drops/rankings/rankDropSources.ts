@@ -1,10 +1,8 @@
 import type { Dataset } from "@/data/types/dataset";
-import type { Difficulty } from "@/data/types/game";
 import type { IncrementalTask } from "@/engine/common/incrementalTask";
-import { getDropTarget } from "../calculateDropChance";
-import { createEvaluator } from "../evaluator/createEvaluator";
+import { createItemEvaluator } from "../calculateDropChance";
 import type { DropSettings } from "../types";
-import { getSourceGroups, SOURCE_KINDS, type SourceGroup, type SourceKind } from "./sourceGroups";
+import { getSourceGroups, type SourceGroup } from "./sourceGroups";
 
 const GROUPS_PER_YIELD = 16;
 
@@ -13,24 +11,6 @@ export interface RankedSources {
 	chance: number;
 	groups: [SourceGroup, ...SourceGroup[]];
 }
-
-export interface SourceFilters {
-	kinds: SourceKind[];
-	/** Null allows every difficulty. */
-	difficulty: Difficulty | null;
-	includesEvents: boolean;
-}
-
-export const DEFAULT_SOURCE_FILTERS: SourceFilters = {
-	kinds: ["boss", "superUnique"],
-	difficulty: null,
-	includesEvents: false,
-};
-
-export const ALL_SOURCE_FILTERS: SourceFilters = {
-	...DEFAULT_SOURCE_FILTERS,
-	kinds: [...SOURCE_KINDS],
-};
 
 /** `rows` must be sorted by chance and, within one chance, by category. */
 function mergeEqualRows(rows: RankedSources[]): RankedSources[] {
@@ -57,8 +37,7 @@ export function* rankDropSources(
 	settings: DropSettings,
 ): IncrementalTask<RankedSources[]> {
 	const groups = getSourceGroups(dataset, settings);
-	const targets = itemIds.map((itemId) => getDropTarget(dataset, itemId));
-	const evaluateKill = createEvaluator(dataset, targets, settings);
+	const evaluateKill = createItemEvaluator(dataset, itemIds, settings);
 	const rows: RankedSources[] = [];
 	let evaluatedCount = 0;
 
@@ -73,15 +52,4 @@ export function* rankDropSources(
 		evaluatedCount++;
 	}
 	return mergeEqualRows(rows.sort((first, second) => second.chance - first.chance));
-}
-
-/** Event sources are kept, whatever `filters` say, when `ranking` has no other source. */
-export function filterRanking(ranking: RankedSources[], filters: SourceFilters): RankedSources[] {
-	const includesEvents = filters.includesEvents || ranking.every(({ groups }) => groups[0].isEvent);
-	return ranking.filter(
-		({ groups: [group] }) =>
-			filters.kinds.includes(group.kind) &&
-			(filters.difficulty === null || filters.difficulty === group.kill.context.difficulty) &&
-			(includesEvents || !group.isEvent),
-	);
 }

@@ -1,7 +1,6 @@
 import type { Dataset } from "@/data/types/dataset";
 import type { IncrementalTask } from "@/engine/common/incrementalTask";
-import { getDropTarget } from "../calculateDropChance";
-import { createEvaluator } from "../evaluator/createEvaluator";
+import { createItemEvaluator } from "../calculateDropChance";
 import { resolveKill } from "../rules/resolveKill";
 import type { DropSettings, DropSource } from "../types";
 import type { SourceGroup } from "./sourceGroups";
@@ -23,7 +22,7 @@ export function* rankLoot(
 
 	for (const itemId of itemIds) {
 		yield rows.length / itemIds.length;
-		const evaluateKill = createEvaluator(dataset, [getDropTarget(dataset, itemId)], settings);
+		const evaluateKill = createItemEvaluator(dataset, [itemId], settings);
 		rows.push({ itemId, chance: evaluateKill(kill) });
 	}
 	return rows

@@ -11,7 +11,7 @@ import type { DropSettings, DropSource, Kill } from "../types";
 const MAX_CACHED_GROUPINGS = 4;
 
 /** `pack` covers champions, random uniques and their minions. */
-export const SOURCE_KINDS = ["boss", "superUnique", "pack", "normal"] as const;
+export const SOURCE_KINDS = ["boss", "superUnique", "herald", "pack", "normal"] as const;
 export type SourceKind = (typeof SOURCE_KINDS)[number];
 
 /** Sources that have the same drops, and that every ranking filter treats alike. */
@@ -24,7 +24,10 @@ export interface SourceGroup {
 	sources: [DropSource, ...DropSource[]];
 }
 
-function getSourceKind(monster: Monster, variant: MonsterVariant): SourceKind {
+function getSourceKind(monster: Monster, variant: MonsterVariant, kill: Kill): SourceKind {
+	if (kill.context.heraldTier > 0) {
+		return "herald";
+	}
 	if (monster.kind !== "ordinary") {
 		return monster.kind;
 	}
@@ -47,7 +50,7 @@ function groupSources(dataset: Dataset, settings: DropSettings): SourceGroup[] {
 			if (group === undefined) {
 				groupsByKey.set(key, {
 					kill,
-					kind: getSourceKind(monster, source.variant),
+					kind: getSourceKind(monster, source.variant, kill),
 					isEvent,
 					category,
 					sources: [source],

@@ -23,3 +23,7 @@ it("lists a makeable runeword first", () => {
 
 	expect(runewords[0]?.name).toBe("Enigma");
 });
+
+it("does not report a Renewed sunder charm, which is outside the grail, as missing", () => {
+	expect(getBaseItemUses(loadDataset("rotw"), "cs2", {}, {}).missingKinds).toEqual([]);
+});

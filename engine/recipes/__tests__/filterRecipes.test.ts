@@ -38,7 +38,7 @@ it("matches the name of a rune only against runes", () => {
 	expect(findTitles("hel")).toEqual([
 		"Upgrade to Hel Rune",
 		"Upgrade to Io Rune",
-		"Empty an item's sockets",
+		"Unsocket an item",
 	]);
 });
 

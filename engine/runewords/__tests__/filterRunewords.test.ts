@@ -61,9 +61,24 @@ it.each([
 	expect(listNames(searchText)[0]).toBe(expected);
 });
 
-it("finds a runeword by a concrete base", () => {
-	expect(listNames("monarch")).toContain("Spirit");
+it("includes runewords for one weapon type under any weapon", () => {
+	expect(listNames("", { baseCategory: "anyWeapon", maxLevel: 19 })).toEqual([
+		"Steel",
+		"Malice",
+		"Leaf",
+	]);
 });
+
+it("ranks an abbreviated bonus above keywords that start with its letters", () => {
+	expect(listNames("bo").slice(0, 2)).toEqual(["Bone", "Call to Arms"]);
+});
+
+it.each(["monarch", "weapon", "4 sockets", "4os", "amn rune"])(
+	"finds Spirit for “%s”",
+	(searchText) => {
+		expect(listNames(searchText)).toContain("Spirit");
+	},
+);
 
 it("does not match the rune Ber in the base Berserker Axe", () => {
 	expect(listNames("ber")).not.toContain("Steel");

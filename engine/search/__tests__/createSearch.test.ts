@@ -57,3 +57,9 @@ it("builds no index for an empty query", () => {
 
 	expect(getFields).not.toHaveBeenCalled();
 });
+
+it("does not match a phrase across two details", () => {
+	expect(searchRows([...ROWS, { name: "Damage Cold" }], "damage cold")).toEqual([
+		{ name: "Damage Cold" },
+	]);
+});

@@ -11,47 +11,47 @@ function createReferenceSchema(recordName: string, knownIds: string[]): z.ZodTyp
 	);
 }
 
-const integer = z.number().int();
-const flag = z.boolean().optional();
-const textList = z.array(z.string());
-const classId = z.enum(CLASS_IDS);
-const formId = z.enum(FORM_IDS);
-const skillId = createReferenceSchema(
+const integerSchema = z.number().int();
+const flagSchema = z.boolean().optional();
+const textListSchema = z.array(z.string());
+const classIdSchema = z.enum(CLASS_IDS);
+const formIdSchema = z.enum(FORM_IDS);
+const skillIdSchema = createReferenceSchema(
 	"skill",
 	attackSkillsJson.skills.map(({ id }) => id),
 );
-const weaponGroupId = createReferenceSchema(
+const weaponGroupIdSchema = createReferenceSchema(
 	"weapon group",
 	Object.keys(attackSkillsJson.weaponGroups),
 );
 
 const classSchema = z.object({
-	id: classId,
+	id: classIdSchema,
 	name: z.string(),
 	description: z.string().optional(),
-	aliases: textList.optional(),
+	aliases: textListSchema.optional(),
 	kind: z.enum(["player", "mercenary"]),
-	sequenceOffset: integer,
-	weaponTypes: textList,
-	oneHandedOnly: flag,
-	dualWieldGroup: weaponGroupId.optional(),
-	canGripOneHanded: flag,
-	defaultForm: formId,
-	defaultSkillId: skillId,
-	popularWeaponCodes: textList,
-	requiresReignOfTheWarlock: flag,
+	sequenceOffset: integerSchema,
+	weaponTypes: textListSchema,
+	oneHandedOnly: flagSchema,
+	dualWieldGroup: weaponGroupIdSchema.optional(),
+	canGripOneHanded: flagSchema,
+	defaultForm: formIdSchema,
+	defaultSkillId: skillIdSchema,
+	popularWeaponCodes: textListSchema,
+	requiresReignOfTheWarlock: flagSchema,
 });
 
 const skillFieldsSchema = z.object({
 	id: z.string(),
 	name: z.string(),
-	includedSkillNames: textList.optional(),
-	classIdsByForm: z.record(formId, z.array(classId)),
+	includedSkillNames: textListSchema.optional(),
+	classIdsByForm: z.record(formIdSchema, z.array(classIdSchema)),
 	mode: z.string(),
-	speedOffset: integer,
-	ignoresItems: flag,
-	weaponGroup: weaponGroupId,
-	oneHandedOnly: flag,
+	speedOffset: integerSchema,
+	ignoresItems: flagSchema,
+	weaponGroup: weaponGroupIdSchema,
+	oneHandedOnly: flagSchema,
 	allowsUnarmed: z.boolean(),
 	offhand: z.enum(["none", "optional", "required"]),
 });
@@ -60,55 +60,66 @@ const skillSchema = z.discriminatedUnion("kind", [
 	skillFieldsSchema.extend({ kind: z.enum(["single", "sequence", "whirlwind"]) }),
 	skillFieldsSchema.extend({
 		kind: z.literal("rollback"),
-		rollbackPercent: integer,
-		hitCount: integer,
-		hitCountRange: z.object({ min: integer, max: integer }),
+		rollbackPercent: integerSchema,
+		hitCount: integerSchema,
+		hitCountRange: z.object({ min: integerSchema, max: integerSchema }),
 	}),
 ]);
 
 const filterSchema = z.object({
-	classIds: z.array(classId).optional(),
-	forms: z.array(formId).optional(),
-	skillIds: z.array(skillId).optional(),
-	excludedSkillIds: z.array(skillId).optional(),
-	requiresReignOfTheWarlock: flag,
+	classIds: z.array(classIdSchema).optional(),
+	forms: z.array(formIdSchema).optional(),
+	skillIds: z.array(skillIdSchema).optional(),
+	excludedSkillIds: z.array(skillIdSchema).optional(),
+	requiresReignOfTheWarlock: flagSchema,
 });
 
 const effectFieldsSchema = filterSchema.extend({
 	id: z.string(),
 	name: z.string(),
 	sign: z.union([z.literal(1), z.literal(-1)]),
-	maxValue: integer.optional(),
-	required: flag,
-	isLevelPercent: flag,
-	isPartyAura: flag,
+	maxValue: integerSchema.optional(),
+	required: flagSchema,
+	isLevelPercent: flagSchema,
+	isPartyAura: flagSchema,
 });
 
 const effectSchema = z.discriminatedUnion("formula", [
-	effectFieldsSchema.extend({ formula: z.literal("diminishing"), min: integer, max: integer }),
+	effectFieldsSchema.extend({
+		formula: z.literal("diminishing"),
+		min: integerSchema,
+		max: integerSchema,
+	}),
 	effectFieldsSchema.extend({
 		formula: z.literal("linear"),
-		baseValue: integer,
-		perLevel: integer,
+		baseValue: integerSchema,
+		perLevel: integerSchema,
 	}),
 	effectFieldsSchema.extend({
 		formula: z.literal("charges"),
-		perCharge: integer,
-		baseCharges: integer,
-		levelsPerCharge: integer,
+		perCharge: integerSchema,
+		baseCharges: integerSchema,
+		levelsPerCharge: integerSchema,
 	}),
-	effectFieldsSchema.extend({ formula: z.literal("fixed"), value: integer }),
+	effectFieldsSchema.extend({ formula: z.literal("fixed"), value: integerSchema }),
 ]);
 
 const caveatSchema = filterSchema.extend({
 	text: z.string(),
-	weaponClasses: textList.optional(),
-	requiresTwoWeapons: flag,
+	weaponClasses: textListSchema.optional(),
+	requiresTwoWeapons: flagSchema,
 });
 
 const attackFactsSchema = z.object({
-	forms: z.array(z.object({ id: formId, name: z.string(), minEias: integer, maxEias: integer })),
-	weaponGroups: z.record(textList),
+	forms: z.array(
+		z.object({
+			id: formIdSchema,
+			name: z.string(),
+			minEias: integerSchema,
+			maxEias: integerSchema,
+		}),
+	),
+	weaponGroups: z.record(textListSchema),
 	classes: z.array(classSchema),
 	skills: z.array(skillSchema),
 	effects: z.array(effectSchema),
@@ -119,18 +130,18 @@ const animationSchema = z.object({
 	classId: z.string(),
 	mode: z.string(),
 	weaponClass: z.string(),
-	frames: integer.positive(),
-	animSpeed: integer.positive(),
-	actionFrame: integer.nullable(),
-	startFrame: integer,
+	frames: integerSchema.positive(),
+	animSpeed: integerSchema.positive(),
+	actionFrame: integerSchema.nullable(),
+	startFrame: integerSchema,
 });
 
 const rateTableSchema = z.object({
-	classId,
+	classId: classIdSchema,
 	kind: z.enum(RATE_KINDS),
 	variant: z.string(),
 	label: z.string().nullable(),
-	steps: z.array(z.object({ percent: integer, frames: integer })).nonempty(),
+	steps: z.array(z.object({ percent: integerSchema, frames: integerSchema })).nonempty(),
 });
 
 export const ATTACK_FACTS = attackFactsSchema.parse(attackSkillsJson);

@@ -72,6 +72,9 @@ const CATEGORIES_BY_TYPE: Record<string, BaseCategory> = {
 	cjwl: "jewel",
 };
 
+// The bases of the Colossal jewels and of the Renewed sunder charms.
+const UNIQUE_ONLY_TYPES = ["cjwl", "csch"];
+
 function findSlot(gameTables: GameTables, row: TableRow): Slot | undefined {
 	return getTypeCodes(gameTables, getText(row, "type"))
 		.map((typeCode) => SLOTS_BY_TYPE[typeCode])
@@ -121,6 +124,7 @@ export function buildBaseItem(gameTables: GameTables, row: TableRow): BaseItem {
 		reqDexterity: getNumber(row, "reqdex"),
 		maxSockets: socketLimits.at(-1)?.sockets ?? 0,
 		socketLimits,
+		isUniqueOnly: UNIQUE_ONLY_TYPES.includes(type) || undefined,
 		className: hasCell(typeRow, "Class")
 			? getText(getClassRow(gameTables, getText(typeRow, "Class")), "class")
 			: undefined,

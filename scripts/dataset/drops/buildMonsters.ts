@@ -21,8 +21,8 @@ import {
 	readByDifficulty,
 } from "../tables/tableRow";
 import {
-	findTerrorClassId,
-	findUsualClassId,
+	findTerrorTreasureClassId,
+	findDefaultTreasureClassId,
 	getMonsterRows,
 	type MonsterRows,
 } from "./monsterColumns";
@@ -50,21 +50,21 @@ function readTreasureClasses(
 	columns: TreasureClassColumn[],
 ): MonsterTreasureClasses {
 	const suffix = DIFFICULTY_SUFFIXES[difficulty];
-	const classIds: MonsterTreasureClasses = {
+	const treasureClassIds: MonsterTreasureClasses = {
 		quest: findText(rows.statsRow, `TreasureClassQuest${suffix}`),
 	};
 	for (const column of columns) {
-		classIds[column] = findUsualClassId(rows, difficulty, column);
-		const terrorClassId = findTerrorClassId(rows, difficulty, column);
+		treasureClassIds[column] = findDefaultTreasureClassId(rows, difficulty, column);
+		const terrorClassId = findTerrorTreasureClassId(rows, difficulty, column);
 		if (terrorClassId !== undefined) {
-			classIds.terror = { ...classIds.terror, [column]: terrorClassId };
+			treasureClassIds.terror = { ...treasureClassIds.terror, [column]: terrorClassId };
 		}
 	}
 	const isRandomUnique = columns.includes("unique") && rows.superUniqueRow === undefined;
 	if (difficulty === "hell" && isRandomUnique && !getFlag(rows.statsRow, "CannotHerald")) {
-		classIds.herald = findText(rows.statsRow, "TreasureClassHerald(H)");
+		treasureClassIds.herald = findText(rows.statsRow, "TreasureClassHerald(H)");
 	}
-	return classIds;
+	return treasureClassIds;
 }
 
 function getMonsterKind(monsterId: string, rows: MonsterRows): MonsterKind {

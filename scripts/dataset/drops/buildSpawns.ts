@@ -8,7 +8,7 @@ import dropFacts from "../facts/monster-locations.json";
 import type { GameTables } from "../tables/gameTables";
 import { getFlag } from "../tables/tableRow";
 import { listSpawnCandidates, type SpawnCandidate } from "./listSpawnCandidates";
-import { findUsualClassId, getMonsterRows } from "./monsterColumns";
+import { findDefaultTreasureClassId, getMonsterRows } from "./monsterColumns";
 
 function isAreaOpen(
 	gameTables: GameTables,
@@ -32,7 +32,7 @@ function canDropItems(
 	return (
 		getFlag(rows.statsRow, "enabled") &&
 		getFlag(rows.statsRow, "killable") &&
-		findUsualClassId(rows, difficulty, TREASURE_CLASS_COLUMNS[variant]) !== undefined
+		findDefaultTreasureClassId(rows, difficulty, TREASURE_CLASS_COLUMNS[variant]) !== undefined
 	);
 }
 

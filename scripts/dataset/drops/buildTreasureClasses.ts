@@ -43,8 +43,12 @@ function buildGeneratedClasses(gameTables: GameTables, typeCode: string): Treasu
 	);
 }
 
-function resolveReference(gameTables: GameTables, name: string, classIds: Set<string>): string {
-	if (findBaseRow(gameTables, name) !== undefined || classIds.has(name)) {
+function resolveReference(
+	gameTables: GameTables,
+	name: string,
+	treasureClassIds: Set<string>,
+): string {
+	if (findBaseRow(gameTables, name) !== undefined || treasureClassIds.has(name)) {
 		return name;
 	}
 	return getItemId(
@@ -56,14 +60,14 @@ function resolveReference(gameTables: GameTables, name: string, classIds: Set<st
 function readEntries(
 	gameTables: GameTables,
 	row: TableRow,
-	classIds: Set<string>,
+	treasureClassIds: Set<string>,
 ): TreasureClassEntry[] {
 	return range(1, ENTRY_COLUMN_COUNT + 1)
 		.filter((columnNumber) => hasCell(row, `Item${columnNumber}`))
 		.map((columnNumber) => {
 			const [name = ""] = splitTokens(getText(row, `Item${columnNumber}`));
 			return {
-				ref: resolveReference(gameTables, name, classIds),
+				ref: resolveReference(gameTables, name, treasureClassIds),
 				freq: getNumber(row, `Prob${columnNumber}`),
 			};
 		});
@@ -94,7 +98,7 @@ export function buildTreasureClasses(gameTables: GameTables): TreasureClass[] {
 		.filter((typeRow) => getFlag(typeRow, "TreasureClass"))
 		.flatMap((typeRow) => buildGeneratedClasses(gameTables, getText(typeRow, "Code")));
 	const rows = sortBy(gameTables.getRows("treasureclassex"), (row) => getNumber(row, "lineNumber"));
-	const classIds = new Set([
+	const treasureClassIds = new Set([
 		...generatedClasses.map(({ id }) => id),
 		...rows.map((row) => getText(row, "Treasure Class")),
 	]);
@@ -103,7 +107,7 @@ export function buildTreasureClasses(gameTables: GameTables): TreasureClass[] {
 		id: getText(row, "Treasure Class"),
 		picks: getNumber(row, "Picks"),
 		noDrop: getNumber(row, "NoDrop"),
-		entries: readEntries(gameTables, row, classIds),
+		entries: readEntries(gameTables, row, treasureClassIds),
 		qualityRatios: readQualityRatios(row),
 		condition: readDropCondition(row, "ConditionCalc"),
 		upgrade: readUpgrade(row, rows[index + 1]),

@@ -22,7 +22,7 @@ export function getMonsterRows(gameTables: GameTables, monsterId: string): Monst
 	return { statsRow: getMonsterRow(gameTables, statsId), superUniqueRow };
 }
 
-export function findUsualClassId(
+export function findDefaultTreasureClassId(
 	{ statsRow, superUniqueRow }: MonsterRows,
 	difficulty: Difficulty,
 	column: TreasureClassColumn,
@@ -33,7 +33,7 @@ export function findUsualClassId(
 		: findText(statsRow, `TreasureClass${COLUMN_INFIXES[column]}${suffix}`);
 }
 
-export function findTerrorClassId(
+export function findTerrorTreasureClassId(
 	{ statsRow, superUniqueRow }: MonsterRows,
 	difficulty: Difficulty,
 	column: TreasureClassColumn,

@@ -5,6 +5,7 @@ import { useColorScheme } from "react-native";
 import { PALETTES } from "@/constants/tokens";
 import { ColorSchemeContext } from "@/hooks/useColors";
 import { ReduceMotionContext, useSystemReduceMotion } from "@/hooks/useReduceMotion";
+import { useServices } from "@/hooks/useServices";
 import { useSettingsStore } from "@/hooks/useStores";
 
 interface ThemeProviderProps {
@@ -12,11 +13,13 @@ interface ThemeProviderProps {
 }
 
 export function ThemeProvider({ children }: ThemeProviderProps): ReactElement {
+	const { setNativeAppearance } = useServices();
 	const appearance = useSettingsStore((settings) => settings.appearance);
 	const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
 	const isMotionReduced = useSystemReduceMotion();
 	const colorScheme = appearance === "system" ? systemScheme : appearance;
 
+	useEffect(() => setNativeAppearance(appearance), [setNativeAppearance, appearance]);
 	useEffect(() => void setBackgroundColorAsync(PALETTES[colorScheme].background), [colorScheme]);
 
 	return (

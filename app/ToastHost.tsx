@@ -2,7 +2,8 @@ import { useEffect, type ReactElement } from "react";
 import { ToastBanner } from "@/components/ui/ToastBanner";
 import { useToastStore } from "@/hooks/useStores";
 
-const TOAST_DURATIONS_MS = { success: 5000, error: 10000 };
+const SHORT_DURATION_MS = 5000;
+const LONG_DURATION_MS = 10000;
 
 export function ToastHost(): ReactElement | null {
 	const toast = useToastStore((state) => state.toast);
@@ -12,7 +13,11 @@ export function ToastHost(): ReactElement | null {
 		if (toast === null) {
 			return undefined;
 		}
-		const timeoutId = setTimeout(dismissToast, TOAST_DURATIONS_MS[toast.kind]);
+		const needsResponse = toast.kind === "error" || toast.action !== undefined;
+		const timeoutId = setTimeout(
+			dismissToast,
+			needsResponse ? LONG_DURATION_MS : SHORT_DURATION_MS,
+		);
 		return () => clearTimeout(timeoutId);
 	}, [toast, dismissToast]);
 

@@ -48,6 +48,7 @@ export function createBrowserServices(): Services {
 		files: browserFiles,
 		haptics: { playLightImpact: noop },
 		clock: systemClock,
+		setNativeAppearance: noop,
 		DatePicker: BrowserDatePicker,
 		...createScenarioServices(scenario),
 	};

@@ -43,6 +43,8 @@ export interface Services {
 	files: FileService;
 	haptics: Haptics;
 	clock: Clock;
+	/** Applies the app's theme to system dialogs, the share sheet and the keyboard. */
+	setNativeAppearance: (appearance: "system" | "light" | "dark") => void;
 	/** Shown for as long as it is mounted. */
 	DatePicker: ComponentType<DatePickerProps>;
 }

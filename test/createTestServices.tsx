@@ -33,6 +33,7 @@ export function createTestServices({
 		},
 		haptics: { playLightImpact: jest.fn() },
 		clock: { getCurrentTime: () => new Date(currentTime) },
+		setNativeAppearance: jest.fn(),
 		DatePicker: TestDatePicker,
 	};
 }

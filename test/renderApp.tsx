@@ -9,7 +9,7 @@ import { flushPendingWork } from "./userActions";
 export async function renderApp(options: TestServiceOptions = {}) {
 	const services = createTestServices(options);
 	render(<Root services={services} />);
-	await screen.findByLabelText("Runewords tab");
+	await screen.findByTestId("Runewords tab");
 	await flushPendingWork();
 	return services;
 }

@@ -41,7 +41,7 @@ export function selectOption(name: string) {
 }
 
 export async function openTab(name: TabName) {
-	fireEvent.press(screen.getByLabelText(`${name} tab`));
+	fireEvent.press(screen.getByTestId(`${name} tab`));
 	await flushPendingWork();
 }
 

@@ -36,7 +36,7 @@ export function ChancePanel({
 					))}
 				</PanelHeadline>
 			) : (
-				<Column gap="xs" aria-live="polite">
+				<Column gap="xs">
 					<AppText variant="title">This monster cannot drop this item</AppText>
 					<AppText variant="detail" color="accentText">
 						{impossibilityReason}

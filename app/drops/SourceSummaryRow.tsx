@@ -24,6 +24,7 @@ export function SourceSummaryRow({ form }: DropFormProps): ReactElement {
 				fieldLabel="Difficulty and variant"
 				title={`${DIFFICULTY_LABELS[difficulty]} · ${MONSTER_VARIANT_LABELS[variant]}`}
 				trailing={<Icon source={isOpen ? ChevronUp : ChevronDown} color="muted" />}
+				isExpanded={isOpen}
 				onPress={onToggle}
 			/>
 			{isOpen && (

@@ -2,16 +2,14 @@ import clamp from "lodash/clamp";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { FilledStepper } from "@/components/ui/FilledStepper";
 import { Column, Row } from "@/components/ui/Stack";
-import { Stepper } from "@/components/ui/Stepper";
-import { RADII } from "@/constants/tokens";
 import type { Mercenary } from "@/data/types/mercenaries";
 import { formatRange } from "@/engine/common/formatNumbers";
 import {
 	calculateMercenaryStats,
 	getMercenaryLevelRange,
 } from "@/engine/mercenaries/mercenaryStats";
-import { useColors } from "@/hooks/useColors";
 import { MercenaryStatGrid } from "./MercenaryStatGrid";
 
 export interface MercenaryLevelProps {
@@ -26,7 +24,6 @@ export function MercenaryLevelStats({
 	requestedLevel,
 	onLevelChange,
 }: MercenaryLevelProps): ReactElement {
-	const colors = useColors();
 	const levelRange = getMercenaryLevelRange(mercenary);
 	const level = clamp(requestedLevel, levelRange.min, levelRange.max);
 	const stats = calculateMercenaryStats(mercenary, level);
@@ -42,8 +39,8 @@ export function MercenaryLevelStats({
 		<Column gap="sm">
 			<Row gap="sm" justify="space-between" canWrap>
 				<AppText variant="label">Stats at level</AppText>
-				<View style={[styles.stepper, { backgroundColor: colors.sunken }]}>
-					<Stepper
+				<View style={styles.stepper}>
+					<FilledStepper
 						label={`${mercenary.type} mercenary level`}
 						value={level}
 						range={levelRange}
@@ -67,5 +64,5 @@ export function MercenaryLevelStats({
 }
 
 const styles = StyleSheet.create({
-	stepper: { minWidth: 132, borderRadius: RADII.tile },
+	stepper: { minWidth: 132 },
 });

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
@@ -37,12 +37,15 @@ export function TabNavigator(): ReactElement {
 				],
 			}}
 		>
-			{TABS.map(({ label, icon, firstScreen }) => (
+			{TABS.map(({ label, icon, firstScreen }, index) => (
 				<Tabs.Screen
 					key={label}
 					name={`${label}Tab`}
 					options={{
-						tabBarAccessibilityLabel: `${label} tab`,
+						tabBarButtonTestID: `${label} tab`,
+						// iOS has no tab role, so its label carries the role and the position.
+						tabBarAccessibilityLabel:
+							Platform.OS === "ios" ? `${label}, tab, ${index + 1} of ${TABS.length}` : label,
 						tabBarIcon: ({ focused }) => (
 							<View style={[styles.iconTile, focused && { backgroundColor: colors.accent }]}>
 								<Icon source={icon} color={focused ? "onAccent" : "muted"} />

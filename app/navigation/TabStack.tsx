@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement } from "react";
 import { TEXT_STYLES } from "@/constants/tokens";
+import { QUALITY_LABELS } from "@/data/labels";
+import { getItem } from "@/data/lookups/catalogue";
 import type { RouteParams } from "@/hooks/useAppNavigation";
 import { useColors } from "@/hooks/useColors";
 import { useDataset } from "@/hooks/useDataset";
@@ -20,6 +22,7 @@ import { CubeRecipesScreen } from "../recipes/CubeRecipesScreen";
 import { RunewordDetailScreen } from "../runewords/RunewordDetailScreen";
 import { RuneDetailScreen } from "../stash/RuneDetailScreen";
 import { RuneStashScreen } from "../stash/RuneStashScreen";
+import { ignoreRepeatedPush } from "./ignoreRepeatedPush";
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -36,11 +39,12 @@ interface TabStackProps {
 /** One tab's stack: its first screen, then the screens that every tab can open. */
 export function TabStack({ firstScreen }: TabStackProps): ReactElement {
 	const colors = useColors();
-	const { ruleset } = useDataset();
+	const dataset = useDataset();
 	const { fontFamily, fontSize } = TEXT_STYLES.title;
 
 	return (
 		<Stack.Navigator
+			UNSTABLE_router={ignoreRepeatedPush}
 			screenOptions={{
 				headerTitleAlign: "center",
 				headerTitleStyle: { fontFamily, fontSize },
@@ -54,7 +58,7 @@ export function TabStack({ firstScreen }: TabStackProps): ReactElement {
 				options={{ title: firstScreen.title }}
 			/>
 			{/* A change of game closes these screens, because their ids may not exist in the other game. */}
-			<Stack.Group navigationKey={ruleset}>
+			<Stack.Group navigationKey={dataset.ruleset}>
 				<Stack.Screen
 					name="RunewordDetail"
 					component={RunewordDetailScreen}
@@ -81,7 +85,7 @@ export function TabStack({ firstScreen }: TabStackProps): ReactElement {
 					name="ItemDetail"
 					component={ItemDetailScreen}
 					options={({ route }) => ({
-						title: route.params.itemId.startsWith("set-") ? "Set item" : "Unique item",
+						title: `${QUALITY_LABELS[getItem(dataset, route.params.itemId).kind]} item`,
 					})}
 				/>
 				<Stack.Screen name="SetDetail" component={SetDetailScreen} options={{ title: "Set" }} />

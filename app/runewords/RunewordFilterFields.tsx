@@ -50,6 +50,7 @@ export function RunewordFilterFields({ form }: RunewordFilterFieldsProps): React
 					label="Contains rune"
 					valueText={selectedRune?.name ?? "Any"}
 					leading={selectedRune && <RuneStone rune={selectedRune} />}
+					isExpanded={runePicker.isOpen}
 					onPress={runePicker.onToggle}
 				/>
 				<NumberField

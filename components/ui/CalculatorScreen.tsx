@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADII, SCREEN_MARGIN, SPACING } from "@/constants/tokens";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
 import { AppText } from "./AppText";
 import { Panel } from "./Panel";
@@ -20,6 +21,8 @@ interface CalculatorScreenProps {
 export function CalculatorScreen({ summary, children }: CalculatorScreenProps): ReactElement {
 	const colors = useColors();
 	const [isSummaryPinned, setIsSummaryPinned] = useState(false);
+	useAnnouncement(summary.value);
+
 	return (
 		<Column isFlexible>
 			<ScrollScreen onScroll={(offset) => setIsSummaryPinned(offset > PINNING_OFFSET)}>

@@ -1,12 +1,10 @@
-import { createContext, useRef, type ReactElement, type ReactNode, type RefObject } from "react";
+import { useRef, type ReactElement, type ReactNode, type RefObject } from "react";
 import { Keyboard, ScrollView, StyleSheet, View, type TextInput } from "react-native";
 import { SCREEN_MARGIN, SPACING } from "@/constants/tokens";
+import { FocusedInputContext } from "./FocusedInputContext";
 
 // Leaves room for an inline error under the field.
 const FOCUSED_FIELD_CLEARANCE = 64;
-
-/** A field calls this with its input when it gains focus, and with null when it loses it. */
-export const FocusedInputContext = createContext<((input: TextInput | null) => void) | null>(null);
 
 interface FormScrollViewProps {
 	scrollRef: RefObject<ScrollView | null>;
@@ -23,17 +21,18 @@ export function FormScrollView({
 	const contentRef = useRef<View>(null);
 	const focusedInputRef = useRef<TextInput | null>(null);
 	const offsetRef = useRef(0);
+	const viewportHeightRef = useRef(0);
 
 	function setFocusedInput(input: TextInput | null): void {
 		focusedInputRef.current = input;
 	}
 
-	function revealFocusedField(viewportHeight: number): void {
+	function revealFocusedField(): void {
 		if (contentRef.current === null) {
 			return;
 		}
 		focusedInputRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-			const minOffset = top + height + FOCUSED_FIELD_CLEARANCE - viewportHeight;
+			const minOffset = top + height + FOCUSED_FIELD_CLEARANCE - viewportHeightRef.current;
 			if (offsetRef.current < minOffset) {
 				scrollRef.current?.scrollTo({ y: minOffset });
 			}
@@ -48,7 +47,11 @@ export function FormScrollView({
 			keyboardShouldPersistTaps="handled"
 			onScrollBeginDrag={() => Keyboard.dismiss()}
 			scrollEventThrottle={16}
-			onLayout={({ nativeEvent }) => revealFocusedField(nativeEvent.layout.height)}
+			onLayout={({ nativeEvent }) => {
+				viewportHeightRef.current = nativeEvent.layout.height;
+				revealFocusedField();
+			}}
+			onContentSizeChange={revealFocusedField}
 			onScroll={({ nativeEvent }) => {
 				offsetRef.current = nativeEvent.contentOffset.y;
 				onScroll?.(nativeEvent.contentOffset.y);

@@ -20,6 +20,7 @@ interface ListRowProps {
 	fieldLabel?: string;
 	role?: "button" | "checkbox" | "radio";
 	isChecked?: boolean;
+	isExpanded?: boolean;
 	onPress?: () => void;
 	onLongPress?: () => void;
 }
@@ -34,6 +35,7 @@ export function ListRow({
 	fieldLabel,
 	role = "button",
 	isChecked,
+	isExpanded,
 	onPress,
 	onLongPress,
 }: ListRowProps): ReactElement {
@@ -65,6 +67,8 @@ export function ListRow({
 			role={role}
 			aria-checked={isChecked}
 			aria-label={fieldLabel && `${fieldLabel}: ${title}`}
+			accessibilityHint={fieldLabel && subtitle}
+			aria-expanded={isExpanded}
 			onPress={onPress}
 			onLongPress={onLongPress}
 			style={styles.row}
@@ -83,5 +87,5 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACING.md,
 		paddingVertical: SPACING.sm,
 	},
-	titles: { flex: 1, minWidth: "45%" },
+	titles: { flexGrow: 1, flexShrink: 1, flexBasis: "45%" },
 });

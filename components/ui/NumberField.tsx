@@ -67,7 +67,7 @@ export function NumberField({
 			isInvalid={isInvalid}
 			inputMode="numeric"
 			returnKeyType="done"
-			selectTextOnFocus
+			selectsOnFocus
 			maxLength={MAX_TEXT_LENGTH}
 			onChangeText={changeText}
 			leading={

@@ -15,7 +15,7 @@ export function PanelHeadline({ value, caption, children }: PanelHeadlineProps):
 	return (
 		<Row gap="sm" align="flex-end" justify="flex-end" canWrap>
 			<Column style={styles.mainFigure}>
-				<AppText variant="display" isTabular testID="headline" aria-live="polite">
+				<AppText variant="display" isTabular testID="headline">
 					{value}
 				</AppText>
 				<AppText variant="detail">{caption}</AppText>

@@ -13,19 +13,22 @@ interface PickerFieldProps {
 	label: string;
 	valueText: string;
 	leading?: ReactNode;
+	/** For a picker that opens under the field. */
+	isExpanded?: boolean;
 	onPress: () => void;
 }
 
-/** A field whose value is chosen in a sheet or a dialog. */
+/** A field whose value is chosen with a picker. */
 export function PickerField({
 	label,
 	valueText,
 	leading,
+	isExpanded,
 	onPress,
 }: PickerFieldProps): ReactElement {
 	return (
 		<Field label={label}>
-			<Touchable aria-label={`${label}: ${valueText}`} onPress={onPress}>
+			<Touchable aria-label={`${label}: ${valueText}`} aria-expanded={isExpanded} onPress={onPress}>
 				<FieldFrame>
 					<Row gap="sm" isFlexible style={styles.content}>
 						{leading}

@@ -2,6 +2,7 @@ import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
 import { RADII, SPACING } from "@/constants/tokens";
 import { useColors } from "@/hooks/useColors";
 import type { SearchText } from "@/hooks/useSearchText";
@@ -21,6 +22,7 @@ interface SearchBarProps {
 
 export function SearchBar({ placeholder, search, children }: SearchBarProps): ReactElement {
 	const colors = useColors();
+	const text = useStore(search.textStore);
 	return (
 		<Row gap="sm" align="stretch">
 			<Row isFlexible style={[styles.field, { backgroundColor: colors.sunken }]}>
@@ -29,7 +31,7 @@ export function SearchBar({ placeholder, search, children }: SearchBarProps): Re
 					role="searchbox"
 					aria-label={placeholder}
 					placeholder={placeholder}
-					value={search.text}
+					value={text}
 					onChangeText={search.setText}
 					maxLength={MAX_QUERY_LENGTH}
 					autoCapitalize="none"
@@ -37,7 +39,7 @@ export function SearchBar({ placeholder, search, children }: SearchBarProps): Re
 					returnKeyType="search"
 					style={styles.input}
 				/>
-				{search.text !== "" && (
+				{text !== "" && (
 					<IconButton
 						icon={X}
 						label="Clear search"

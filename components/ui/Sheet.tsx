@@ -61,6 +61,7 @@ function SheetSurface({ control, title, isTall, children }: SheetProps): ReactEl
 export function Sheet(props: SheetProps): ReactElement {
 	const { control, title } = props;
 	const colors = useColors();
+	const insets = useSafeAreaInsets();
 	const isMotionReduced = useReduceMotion();
 	return (
 		<Modal
@@ -73,7 +74,11 @@ export function Sheet(props: SheetProps): ReactElement {
 			onRequestClose={control.onClose}
 		>
 			<GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.backdrop }]}>
-				<KeyboardAvoidingView behavior="padding" style={styles.container}>
+				<KeyboardAvoidingView
+					behavior="padding"
+					keyboardVerticalOffset={-insets.bottom}
+					style={styles.container}
+				>
 					<Pressable
 						accessible={false}
 						tabIndex={-1}

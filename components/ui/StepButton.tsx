@@ -39,12 +39,18 @@ export function StepButton({
 		return () => clearInterval(intervalId);
 	}, [isHeld, isDisabled]);
 
+	function startRepeating(): void {
+		onStep();
+		setIsHeld(true);
+	}
+
 	const holdGesture = Gesture.LongPress()
+		.enabled(!isDisabled)
 		.minDuration(HOLD_DELAY_MS)
 		.maxDistance(MIN_TOUCH_SIZE / 2)
 		.runOnJS(true)
 		.withTestId(label)
-		.onStart(() => setIsHeld(true))
+		.onStart(startRepeating)
 		.onFinalize(() => setIsHeld(false));
 
 	return (

@@ -10,6 +10,8 @@ import { useReduceMotion } from "@/hooks/useReduceMotion";
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
+// Keeps a row from reacting to a touch that turns into a scroll.
+const PRESS_DELAY_MS = 50;
 const PRESSED_SCALE = 0.97;
 const PRESSED_OPACITY = 0.7;
 
@@ -46,6 +48,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactEl
 	return (
 		<AnimatedPressable
 			role="button"
+			unstable_pressDelay={PRESS_DELAY_MS}
 			{...pressableProps}
 			onPressIn={() => animatePress(1)}
 			onPressOut={() => animatePress(0)}

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { ETH, ORT, TAL, THUL } from "../gameIds";
 import { renderApp, renderAppWithData, restartApp } from "../renderApp";
 import {
@@ -76,6 +76,18 @@ describe("list", () => {
 });
 
 describe("detail", () => {
+	it("opens once after a double tap", async () => {
+		await renderApp();
+		const row = getControl("button", "Stealth");
+
+		act(() => {
+			fireEvent.press(row);
+			fireEvent.press(row);
+		});
+
+		expect(screen.getAllByText("Runes to farm", { includeHiddenElements: true })).toHaveLength(1);
+	});
+
 	it("compares owned with needed runes", async () => {
 		await renderAppWithData({ stash: STASH });
 

@@ -56,3 +56,12 @@ it("applies the chosen appearance", async () => {
 
 	expect(screen.getByText("Appearance")).toHaveStyle({ color: "#fafaf9" });
 });
+
+it("passes the chosen appearance to the system's dialogs", async () => {
+	const { setNativeAppearance } = await renderApp();
+
+	await openScreen("More", "Appearance");
+	await selectOption("Dark");
+
+	expect(setNativeAppearance).toHaveBeenLastCalledWith("dark");
+});

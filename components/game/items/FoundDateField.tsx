@@ -25,13 +25,22 @@ export function FoundDateField({ value, onChange }: FoundDateFieldProps): ReactE
 	const today = useToday();
 	const picker = useDisclosure();
 
+	function togglePicker(): void {
+		picker.onToggle();
+		// The picker opens on today, and the iOS calendar reports no change for a press on that day.
+		if (value === null) {
+			onChange(today);
+		}
+	}
+
 	return (
 		<>
 			<PickerField
 				label="Found on"
 				valueText={value === null ? "No date" : formatDate(value, "long")}
 				leading={<Icon source={Calendar} />}
-				onPress={picker.onToggle}
+				isExpanded={picker.isOpen}
+				onPress={togglePicker}
 			/>
 			{picker.isOpen && (
 				<DatePicker

@@ -97,7 +97,7 @@ export const RADII = { tile: 12, card: 16, button: 20, panel: 24, pill: 999 } as
 export const ICON_SIZES = { sm: 16, md: 20, lg: 22 } as const;
 export const MIN_TOUCH_SIZE = 44;
 export const FIELD_HEIGHT = 50;
-export const DIMMED_OPACITY = 0.4;
+export const DIMMED_OPACITY = 0.5;
 
 export const SHADOWS = {
 	card: "0 1px 3px rgba(0, 0, 0, 0.08)",

@@ -32,7 +32,7 @@ export type RouteParams = {
 	AreaDetail: { areaId: string };
 	Mercenaries: undefined;
 	MercenaryRunewords: { mercenaryId: string };
-	CubeRecipes: undefined;
+	CubeRecipes: { searchText: string } | undefined;
 	About: undefined;
 };
 

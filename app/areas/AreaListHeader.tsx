@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Chip } from "@/components/ui/Chip";
-import { ChipWrap } from "@/components/ui/ChipWrap";
+import { ChipScroller } from "@/components/ui/ChipScroller";
 import { Note } from "@/components/ui/Note";
 import { Column } from "@/components/ui/Stack";
 import { DAMAGE_TYPES } from "@/data/types/areas";
@@ -13,7 +13,7 @@ export function AreaListHeader({ filters, onChange }: AreaFilterProps): ReactEle
 	return (
 		<Column gap="sm">
 			{(isLevel85Only || excludedImmunity !== null) && (
-				<ChipWrap>
+				<ChipScroller>
 					{isLevel85Only && (
 						<Chip
 							label="Level 85"
@@ -30,7 +30,7 @@ export function AreaListHeader({ filters, onChange }: AreaFilterProps): ReactEle
 							onPress={() => onChange({ ...filters, excludedImmunity: null })}
 						/>
 					)}
-				</ChipWrap>
+				</ChipScroller>
 			)}
 			{excludedImmunity !== null && <Note text={IMMUNITY_NOTE} />}
 			<ImmunityList damageTypes={DAMAGE_TYPES} />

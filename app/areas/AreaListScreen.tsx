@@ -66,7 +66,7 @@ export function AreaListScreen(): ReactElement {
 				emptyState={
 					<EmptyState
 						icon="map"
-						title="No areas match these filters"
+						title="No areas match"
 						message="Try another name, a monster such as “Pindleskin”, or fewer filters."
 						action={{ label: "Clear filters", onPress: clearFilters }}
 					/>

@@ -33,7 +33,7 @@ export function AttackPanel({ form, report }: AttackPanelProps): ReactElement {
 				{/* A pattern of several hits takes the whole width. */}
 				{next && frames.length === 1 && (
 					<TrailingFigure
-						value={`+${next.ias - form.validInputs.ias}%`}
+						value={`+${next.ias - form.validInputs.ias}% more`}
 						caption={`for ${formatFrames(next.frames)}`}
 					/>
 				)}

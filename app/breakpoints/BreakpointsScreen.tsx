@@ -26,7 +26,7 @@ function createSummary({ frames, next }: AttackReport): { value: string; caption
 	return {
 		// A pattern with its unit would leave no room for the caption.
 		value: frames.length === 1 ? formatFrames(frames) : formatPattern(frames),
-		caption: next ? `Next at ${next.ias}%` : "Fastest",
+		caption: next ? `Attack · next ${next.ias}%` : "Attack · fastest",
 	};
 }
 

@@ -1,5 +1,5 @@
 import partition from "lodash/partition";
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import type { GlyphName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
@@ -9,6 +9,7 @@ import { createCountedSection, type ListSection } from "@/components/ui/Sectione
 import { getCharacterClass } from "@/data/lookups/breakpoints";
 import type { CharacterClass, ClassId } from "@/data/types/breakpoints";
 import { searchClasses } from "@/engine/breakpoints/attackOptions";
+import type { BreakpointInputs } from "@/engine/breakpoints/breakpointInputs";
 import { changeClass } from "@/engine/breakpoints/inputChanges";
 import { useDataset } from "@/hooks/useDataset";
 import { useDisclosure } from "@/hooks/useDisclosure";
@@ -49,7 +50,17 @@ function groupByKind(classes: CharacterClass[]): ListSection<CharacterClass>[] {
 export function ClassPickerRow({ form }: BreakpointFormProps): ReactElement {
 	const dataset = useDataset();
 	const picker = useDisclosure();
+	// Lets a player move between a character and its mercenary without entering either again.
+	const inputsByClassRef = useRef(new Map<string, BreakpointInputs>());
 	const { classId } = form.draft;
+	function selectClass(nextClassId: string): void {
+		const inputsByClass = inputsByClassRef.current;
+		inputsByClass.set(classId, form.correctedDraft);
+		form.updateInputs(
+			inputsByClass.get(nextClassId) ?? changeClass(dataset, form.correctedDraft, nextClassId),
+		);
+	}
+
 	return (
 		<>
 			<ListRow
@@ -65,7 +76,7 @@ export function ClassPickerRow({ form }: BreakpointFormProps): ReactElement {
 				getRowKey={({ id }) => id}
 				getRowContent={getRowContent}
 				selectedKey={classId}
-				onSelect={({ id }) => form.updateInputs(changeClass(dataset, form.correctedDraft, id))}
+				onSelect={({ id }) => selectClass(id)}
 			/>
 		</>
 	);

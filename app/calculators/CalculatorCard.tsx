@@ -8,6 +8,8 @@ import { IconTile } from "@/components/ui/IconTile";
 import { Column, Row } from "@/components/ui/Stack";
 import type { ColorName } from "@/constants/tokens";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 interface CalculatorCardProps {
 	icon: GlyphName;
 	color: ColorName;
@@ -42,7 +44,7 @@ export function CalculatorCard({
 			<AppText variant="detail" color="body">
 				{inputSummary} ·{" "}
 				<AppText variant="detail" weight="semibold" color="heading">
-					{resultSummary}
+					{resultSummary.replaceAll(" ", NO_BREAK_SPACE)}
 				</AppText>
 			</AppText>
 		</Card>

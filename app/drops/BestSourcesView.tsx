@@ -12,7 +12,7 @@ import { getDropSettings } from "@/engine/drops/dropInputs";
 import { DEFAULT_SOURCE_FILTERS, filterRanking } from "@/engine/drops/rankings/filterRanking";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useDataset } from "@/hooks/useDataset";
-import { useItemSources } from "@/hooks/useItemSources";
+import { RANKING_PROGRESS_LABEL, useItemSources } from "@/hooks/useItemSources";
 import { ItemPickerRow } from "./ItemPickerRow";
 import type { DropFormProps } from "./useDropForm";
 
@@ -27,7 +27,7 @@ export function BestSourcesView({ form }: DropFormProps): ReactElement {
 
 	function renderEmptyState(): ReactElement {
 		if (result === null) {
-			return <TaskProgress label="Comparing every monster…" progress={progress} />;
+			return <TaskProgress label={RANKING_PROGRESS_LABEL} progress={progress} />;
 		}
 		if (result.unavailableReason !== undefined) {
 			return (

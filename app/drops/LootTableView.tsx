@@ -65,7 +65,7 @@ export function LootTableView({ form, isInitiallyMissingOnly }: LootTableViewPro
 				layout="grouped"
 				sections={[
 					createCountedSection(
-						isMissingOnly ? "Missing items it drops" : "Drops per kill",
+						isMissingOnly ? "Missing items it drops" : "Possible drops",
 						filterLoot(dataset, loot ?? [], entries, filters),
 					),
 				]}

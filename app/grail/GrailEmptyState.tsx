@@ -18,6 +18,7 @@ export function GrailEmptyState({ status, onShowAll }: GrailEmptyStateProps): Re
 		return (
 			<EmptyState
 				icon="chalice"
+				color="success"
 				title="The grail is yours"
 				message={`You have found all ${totalCount} items. Few ever do.`}
 			/>

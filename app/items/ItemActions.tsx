@@ -26,18 +26,29 @@ export function ItemActions({ item }: ItemActionsProps): ReactElement {
 	const toggleFind = useFindToggle();
 	const editor = useDisclosure();
 
+	if (!item.inGrail) {
+		return (
+			<>
+				<Button
+					label="Cube recipe"
+					icon="cube"
+					onPress={() => navigation.push("CubeRecipes", { searchText: item.name })}
+				/>
+				<Note text="This item is made in the cube. It never drops, and is not part of the grail." />
+			</>
+		);
+	}
+
 	return (
 		<>
 			<Row gap="sm" align="stretch" canWrap>
-				{item.inGrail && (
-					<Button
-						label="Found"
-						variant="secondary"
-						isChecked={entry?.found ?? false}
-						isFlexible
-						onPress={() => toggleFind(item)}
-					/>
-				)}
+				<Button
+					label="Found"
+					variant="secondary"
+					isChecked={entry?.found ?? false}
+					isFlexible
+					onPress={() => toggleFind(item)}
+				/>
 				<Button
 					label="Drop chance"
 					icon={Dices}
@@ -45,7 +56,6 @@ export function ItemActions({ item }: ItemActionsProps): ReactElement {
 					onPress={() => navigation.push("DropCalculator", { inputs: { itemId: item.id } })}
 				/>
 			</Row>
-			{!item.inGrail && <Note text="This item is not part of the grail." />}
 			{entry?.found && (
 				<RowGroup>
 					<ListRow

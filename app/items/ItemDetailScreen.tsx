@@ -69,7 +69,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<"ItemDetail"
 					<SetBonusCard itemSet={itemSet} pieceBonuses={item.setBonuses} />
 				</Section>
 			)}
-			<BestSourcesSection itemId={item.id} />
+			{item.inGrail && <BestSourcesSection itemId={item.id} />}
 			<Section title="Base item">
 				<RowGroup>
 					<BaseItemRow baseItem={baseItem} />
@@ -78,7 +78,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<"ItemDetail"
 					<Card>
 						<FigureRow figures={baseFigures} />
 						<AppText variant="caption" align="center">
-							The base’s own figures, before this item’s bonuses.
+							Figures of the plain base, before any bonuses.
 						</AppText>
 					</Card>
 				)}

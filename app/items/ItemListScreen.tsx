@@ -78,14 +78,14 @@ export function ItemListScreen(): ReactElement {
 				getRowKey={(row) => ("id" in row ? row.id : row.code)}
 				renderRow={(row) => (
 					<Card isFlush>
-						{"id" in row ? <ItemRow item={row} /> : <BaseItemRow baseItem={row} />}
+						{"id" in row ? <ItemRow item={row} /> : <BaseItemRow baseItem={row} tileSize="md" />}
 					</Card>
 				)}
 				scrollResetKey={[kind, searchText, filters, sort]}
 				emptyState={
 					<EmptyState
 						icon="anyItem"
-						title="No items match these filters"
+						title="No items match"
 						message="Try another name, a base such as “shako”, or a wider level range."
 						action={{ label: "Clear filters", onPress: clearFilters }}
 					/>

@@ -37,12 +37,9 @@ export function MercenaryHeading({ mercenary }: MercenaryHeadingProps): ReactEle
 		<Row gap="md">
 			<IconTile icon={GLYPHS_BY_ACT[act]} color={COLORS_BY_TYPE[type]} size="lg" />
 			<Column isFlexible accessible role="heading">
-				<AppText variant="label">{name}</AppText>
+				<AppText variant="label">{type}</AppText>
 				<AppText variant="detail">
-					<AppText variant="detail" weight="semibold" color="heading">
-						{type}
-					</AppText>{" "}
-					· hired from {vendorName}
+					{name} · hired from {vendorName}
 				</AppText>
 			</Column>
 		</Row>

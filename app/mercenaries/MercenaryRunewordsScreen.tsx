@@ -40,7 +40,7 @@ export function MercenaryRunewordsScreen({
 		<Card>
 			<MercenaryHeading mercenary={mercenary} />
 			<AppText variant="detail">
-				{mercenary.gearNote} The base’s strength and dexterity requirements apply.
+				{mercenary.gearNote} Each base also has strength and dexterity requirements.
 			</AppText>
 		</Card>
 	);

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
 		flexGrow: 1,
 		alignItems: "center",
 		gap: SPACING.sm,
-		padding: SPACING.xs,
+		paddingHorizontal: 2,
 		paddingVertical: SPACING.md,
 	},
 });

@@ -5,10 +5,14 @@ import { Divider } from "@/components/ui/Divider";
 import { Panel } from "@/components/ui/Panel";
 import { PanelHeadline } from "@/components/ui/PanelHeadline";
 import { Column, Row } from "@/components/ui/Stack";
+import { Touchable } from "@/components/ui/Touchable";
 import { TrailingFigure } from "@/components/ui/TrailingFigure";
 import { formatCount } from "@/engine/common/formatNumbers";
 import { formatOdds } from "@/engine/drops/formatChance";
-import { describeRankedSources } from "@/engine/drops/rankings/describeRankedSources";
+import {
+	describeRankedSources,
+	type SourceDescription,
+} from "@/engine/drops/rankings/describeRankedSources";
 import type { RankedSources } from "@/engine/drops/rankings/rankDropSources";
 import { rankGroupLoot } from "@/engine/drops/rankings/rankLoot";
 import { useDataset } from "@/hooks/useDataset";
@@ -18,12 +22,18 @@ import { useIncrementalTask } from "@/hooks/useIncrementalTask";
 interface BestSourcePanelProps {
 	row: RankedSources;
 	missingItemIds: string[];
+	onSelect: (source: SourceDescription) => void;
 }
 
-export function BestSourcePanel({ row, missingItemIds }: BestSourcePanelProps): ReactElement {
+export function BestSourcePanel({
+	row,
+	missingItemIds,
+	onSelect,
+}: BestSourcePanelProps): ReactElement {
 	const dataset = useDataset();
 	const settings = useDropSettings();
-	const [{ inputs, title, subtitle }] = describeRankedSources(dataset, row);
+	const [source] = describeRankedSources(dataset, row);
+	const { inputs, title, subtitle } = source;
 	const { result: loot } = useIncrementalTask(
 		useCallback(
 			() => rankGroupLoot(dataset, row.groups[0], missingItemIds, settings),
@@ -32,25 +42,29 @@ export function BestSourcePanel({ row, missingItemIds }: BestSourcePanelProps): 
 	);
 
 	return (
-		<Panel>
-			<Row gap="md">
-				<MonsterTile monsterId={inputs.monsterId} size="lg" />
-				<Column isFlexible>
-					<AppText variant="caption">
-						Best for your {formatCount(missingItemIds.length, "missing item")}
-					</AppText>
-					<AppText role="heading" variant="headline" color="unique">
-						{title}
-					</AppText>
-					<AppText variant="caption" color="body">
-						{subtitle}
-					</AppText>
-				</Column>
-			</Row>
-			<Divider />
-			<PanelHeadline value={formatOdds(row.chance)} caption="kills gives a new item">
-				{loot && <TrailingFigure value={formatCount(loot.length, "item")} caption="it can drop" />}
-			</PanelHeadline>
-		</Panel>
+		<Touchable onPress={() => onSelect(source)}>
+			<Panel>
+				<Row gap="md">
+					<MonsterTile monsterId={inputs.monsterId} size="lg" />
+					<Column isFlexible>
+						<AppText variant="caption">
+							Best for your {formatCount(missingItemIds.length, "missing item")}
+						</AppText>
+						<AppText role="heading" variant="headline" color="unique">
+							{title}
+						</AppText>
+						<AppText variant="caption" color="body">
+							{subtitle}
+						</AppText>
+					</Column>
+				</Row>
+				<Divider />
+				<PanelHeadline value={formatOdds(row.chance)} caption="kills gives a new item">
+					{loot && (
+						<TrailingFigure value={formatCount(loot.length, "item")} caption="it can drop" />
+					)}
+				</PanelHeadline>
+			</Panel>
+		</Touchable>
 	);
 }

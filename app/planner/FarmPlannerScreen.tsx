@@ -12,6 +12,7 @@ import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { Column } from "@/components/ui/Stack";
 import { TaskProgress } from "@/components/ui/TaskProgress";
 import { SCREEN_MARGIN } from "@/constants/tokens";
+import type { SourceDescription } from "@/engine/drops/rankings/describeRankedSources";
 import { DEFAULT_SOURCE_FILTERS, filterRanking } from "@/engine/drops/rankings/filterRanking";
 import { planFarming } from "@/engine/drops/rankings/planFarming";
 import { listGrailItems, listMissingItemIds } from "@/engine/grail/grailProgress";
@@ -41,11 +42,16 @@ export function FarmPlannerScreen({ navigation }: ScreenProps<"FarmPlanner">): R
 		),
 	);
 
+	function openMissingLoot({ inputs }: SourceDescription): void {
+		navigation.push("DropCalculator", { inputs, view: "lootTable", isMissingOnly: true });
+	}
+
 	if (missingItemIds.length === 0) {
 		return (
 			<ScrollScreen>
 				<EmptyState
 					icon="chalice"
+					color="success"
 					title="Nothing left to farm"
 					message="You have found every unique and set item. The grail is yours."
 					action={{ label: "See your progress", onPress: () => navigation.push("GrailProgress") }}
@@ -54,23 +60,33 @@ export function FarmPlannerScreen({ navigation }: ScreenProps<"FarmPlanner">): R
 		);
 	}
 
-	const rows = filterRanking(plan?.ranking ?? [], filters);
-	const hasSources = plan !== null && plan.ranking.length > 0;
+	const progressCard = (
+		<TaskProgress label="Comparing every monster with your grail…" progress={progress} />
+	);
+	if (plan === null) {
+		return <ScrollScreen>{progressCard}</ScrollScreen>;
+	}
+
+	const rows = filterRanking(plan.ranking, filters);
 	const isGrailEmpty = missingItemIds.length === listGrailItems(dataset).length;
 
 	return (
 		<>
 			<RankingList
 				rows={rows}
-				onSelect={({ inputs }) =>
-					navigation.push("DropCalculator", { inputs, view: "lootTable", isMissingOnly: true })
-				}
+				onSelect={openMissingLoot}
 				header={
 					<Column gap="md">
-						{rows[0] && <BestSourcePanel row={rows[0]} missingItemIds={missingItemIds} />}
+						{rows[0] && (
+							<BestSourcePanel
+								row={rows[0]}
+								missingItemIds={missingItemIds}
+								onSelect={openMissingLoot}
+							/>
+						)}
 						<RowGroup>
 							<StoredDropSettingsRow />
-							{plan && plan.unavailableItems.length > 0 && (
+							{plan.unavailableItems.length > 0 && (
 								<UnavailableItemsRow unavailableItems={plan.unavailableItems} />
 							)}
 						</RowGroup>
@@ -78,20 +94,14 @@ export function FarmPlannerScreen({ navigation }: ScreenProps<"FarmPlanner">): R
 							<Note text="Your grail is empty, so every item counts. Tick off your finds in the Grail tab to make this plan your own." />
 						)}
 						<Note text="Chances are per kill, not per hour: a quicker run can beat a better chance." />
-						<SourceFilterFields
-							ranking={plan?.ranking ?? []}
-							filters={filters}
-							onChange={setFilters}
-						/>
+						<SourceFilterFields ranking={plan.ranking} filters={filters} onChange={setFilters} />
 					</Column>
 				}
-				emptyState={hasSources ? <NoMatchingSources onChangeFilters={setFilters} /> : undefined}
+				emptyState={
+					plan.ranking.length > 0 ? <NoMatchingSources onChangeFilters={setFilters} /> : undefined
+				}
 			/>
-			{result === null && (
-				<Column style={styles.progress}>
-					<TaskProgress label="Comparing every monster with your grail…" progress={progress} />
-				</Column>
-			)}
+			{result === null && <Column style={styles.progress}>{progressCard}</Column>}
 		</>
 	);
 }

@@ -8,6 +8,7 @@ import { createCountedSection, SectionedList } from "@/components/ui/SectionedLi
 import { Toolbar } from "@/components/ui/Toolbar";
 import { RECIPE_GROUPS, type RecipeGroup } from "@/data/types/recipes";
 import { filterRecipes, groupRecipes, RECIPE_GROUP_LABELS } from "@/engine/recipes/filterRecipes";
+import type { ScreenProps } from "@/hooks/useAppNavigation";
 import { useDataset } from "@/hooks/useDataset";
 import { useSearchText } from "@/hooks/useSearchText";
 import { RecipeCard } from "./RecipeCard";
@@ -17,9 +18,9 @@ const GROUP_OPTIONS = [
 	...createOptions(RECIPE_GROUPS, RECIPE_GROUP_LABELS),
 ];
 
-export function CubeRecipesScreen(): ReactElement {
+export function CubeRecipesScreen({ route }: ScreenProps<"CubeRecipes">): ReactElement {
 	const dataset = useDataset();
-	const search = useSearchText();
+	const search = useSearchText(route.params?.searchText);
 	const [group, setGroup] = useState<RecipeGroup | null>(null);
 
 	const sections = groupRecipes(filterRecipes(dataset, search.debouncedText, group));

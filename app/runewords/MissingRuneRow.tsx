@@ -12,7 +12,7 @@ import type { RuneQuantity } from "@/engine/runewords/runeCounts";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useDataset } from "@/hooks/useDataset";
 import { useDropSettings } from "@/hooks/useDropSettings";
-import { useItemSources } from "@/hooks/useItemSources";
+import { RANKING_PROGRESS_LABEL, useItemSources } from "@/hooks/useItemSources";
 
 interface MissingRuneRowProps {
 	missingRune: RuneQuantity;
@@ -29,12 +29,12 @@ export function MissingRuneRow({
 	const [bestRow] = getTopSources(result?.ranking ?? [], 1);
 	const runeProps = {
 		leading: <RuneStone rune={rune} size="md" />,
-		title: count === 1 ? rune.name : `${rune.name} (1 of ${count})`,
+		title: count === 1 ? rune.name : `First of ${count} ${rune.name}`,
 	};
 
 	if (bestRow === undefined) {
 		return (
-			<ListRow {...runeProps} subtitle={result?.unavailableReason ?? "Comparing every monster…"} />
+			<ListRow {...runeProps} subtitle={result?.unavailableReason ?? RANKING_PROGRESS_LABEL} />
 		);
 	}
 	const [{ inputs, title }] = describeRankedSources(dataset, bestRow);

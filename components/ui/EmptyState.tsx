@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { SPACING } from "@/constants/tokens";
+import { SPACING, type ColorName } from "@/constants/tokens";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import type { IconSource } from "./Icon";
@@ -9,15 +9,22 @@ import { Column } from "./Stack";
 
 interface EmptyStateProps {
 	icon: IconSource;
+	color?: ColorName;
 	title: string;
 	message: string;
 	action?: { label: string; onPress: () => void };
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+	icon,
+	color = "orange",
+	title,
+	message,
+	action,
+}: EmptyStateProps): ReactElement {
 	return (
 		<Column gap="lg" align="center" style={styles.container}>
-			<IconTile icon={icon} color="orange" size="xl" />
+			<IconTile icon={icon} color={color} size="xl" />
 			<Column gap="sm">
 				<AppText role="heading" variant="title" weight="semibold" align="center">
 					{title}

@@ -13,10 +13,12 @@ interface FigureRowProps {
 }
 
 export function FigureRow({ figures }: FigureRowProps): ReactElement {
+	// Four figures form two pairs; any other number wraps after three.
+	const minWidth = figures.length === 4 ? "40%" : "24%";
 	return (
 		<Row gap="md" align="flex-start" canWrap>
 			{figures.map(({ label, value }) => (
-				<Column key={label} accessible style={styles.figure}>
+				<Column key={label} accessible style={[styles.figure, { minWidth }]}>
 					<AppText variant="title" align="center">
 						{value}
 					</AppText>
@@ -30,5 +32,5 @@ export function FigureRow({ figures }: FigureRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	figure: { flexGrow: 1, minWidth: "22%" },
+	figure: { flexGrow: 1 },
 });

@@ -188,3 +188,13 @@ describe("inputs", () => {
 		expect(screen.getByRole("heading", { name: "Phase Blade" })).toBeOnTheScreen();
 	});
 });
+
+it("brings back a class's inputs after a visit to another class", async () => {
+	await openBreakpoints({ ias: 60 });
+	await pickOption("Class", "Desert Mercenary");
+	await fillField("Item speed", "20");
+
+	await pickOption("Class", "Paladin");
+
+	expect(screen.getByLabelText("Item speed")).toHaveDisplayValue("60");
+});

@@ -136,3 +136,13 @@ it.each([
 
 	expect(getControl("button", name)).toHaveTextContent(expectedBadge);
 });
+
+it("opens the recipe of an item that only the cube makes", async () => {
+	await renderApp();
+	await pressButton("I play Reign of the Warlock");
+	await openItem("Renewed Cold Rupture");
+
+	await pressButton("Cube recipe");
+
+	expect(screen.getByRole("button", { name: /Latent Cold Rupture/ })).toBeOnTheScreen();
+});

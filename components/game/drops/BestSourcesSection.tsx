@@ -10,7 +10,7 @@ import { getTopSources } from "@/engine/drops/rankings/findItemSources";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useDataset } from "@/hooks/useDataset";
 import { useDropSettings } from "@/hooks/useDropSettings";
-import { useItemSources } from "@/hooks/useItemSources";
+import { RANKING_PROGRESS_LABEL, useItemSources } from "@/hooks/useItemSources";
 import { ChanceFigures } from "./ChanceFigures";
 import { MonsterTile } from "./MonsterTile";
 import { StoredDropSettingsRow } from "./StoredDropSettingsRow";
@@ -27,7 +27,7 @@ function TopSources({ itemId }: BestSourcesSectionProps): ReactElement {
 	const { result, progress } = useItemSources(itemId, useDropSettings());
 
 	if (result === null) {
-		return <TaskProgress label="Comparing every monster…" progress={progress} />;
+		return <TaskProgress label={RANKING_PROGRESS_LABEL} progress={progress} />;
 	}
 	if (result.unavailableReason !== undefined) {
 		return (

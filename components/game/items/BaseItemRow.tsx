@@ -1,6 +1,6 @@
 import compact from "lodash/compact";
 import type { ReactElement } from "react";
-import { IconTile } from "@/components/ui/IconTile";
+import { IconTile, type TileSize } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { formatBaseType } from "@/data/labels";
 import type { BaseItem } from "@/data/types/catalogue";
@@ -8,9 +8,10 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 
 interface BaseItemRowProps {
 	baseItem: BaseItem;
+	tileSize?: TileSize;
 }
 
-export function BaseItemRow({ baseItem }: BaseItemRowProps): ReactElement {
+export function BaseItemRow({ baseItem, tileSize }: BaseItemRowProps): ReactElement {
 	const navigation = useAppNavigation();
 	const { code, name, category, reqStrength, reqDexterity } = baseItem;
 	const details = compact([
@@ -20,7 +21,7 @@ export function BaseItemRow({ baseItem }: BaseItemRowProps): ReactElement {
 	]);
 	return (
 		<ListRow
-			leading={<IconTile icon={category} />}
+			leading={<IconTile icon={category} size={tileSize} />}
 			title={name}
 			subtitle={details.join(" · ")}
 			onPress={() => navigation.push("BaseItemDetail", { baseCode: code })}

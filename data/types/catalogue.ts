@@ -68,7 +68,7 @@ export type BaseCategory =
 /** One bonus, in the game's wording. */
 export interface StatLine {
 	text: string;
-	/** Null, like `max`, when the line has no single value (damage pairs, charges, flags). */
+	/** The figure in `text`. Null, like `max`, for damage pairs, charges and flags. */
 	min: number | null;
 	max: number | null;
 	/** Start (inclusive) and end (exclusive) index in `text` of each randomly rolled range. */

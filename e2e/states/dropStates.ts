@@ -54,7 +54,8 @@ export const DROP_STATES: ScreenState[] = [
 		name: "drop-chance-base",
 		navigate: async (page) => {
 			await openScreen(page, "Calculators", "Drop calculator");
-			await pickOption(page, "Monster", "Hell Bovine");
+			await pressButton(page, "Monster:");
+			await selectOption(page, "Hell Bovine");
 			await pickOption(page, "Item", "Monarch");
 		},
 	},

@@ -7,6 +7,10 @@ const getDecimalFormatter = memoize(
 );
 
 export function formatNumber(value: number, maximumFractionDigits = 0): string {
+	// A small integer needs no formatter, which keeps its construction out of start-up.
+	if (Number.isInteger(value) && Math.abs(value) < 1000) {
+		return String(value);
+	}
 	return getDecimalFormatter(maximumFractionDigits).format(value);
 }
 

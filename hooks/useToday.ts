@@ -8,7 +8,10 @@ function subscribeToAppState(onChange: () => void): () => void {
 	return () => subscription.remove();
 }
 
-/** Returns the local date. It is read on every render, and when the app returns to the foreground. */
+/**
+ * Returns the local date. It is read on every render, and when the app returns to the
+ * foreground.
+ */
 export function useToday(): CalendarDate {
 	const { clock } = useServices();
 	return useSyncExternalStore(subscribeToAppState, () => getLocalDate(clock.getCurrentTime()));

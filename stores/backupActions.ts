@@ -46,7 +46,10 @@ function getStorageKeys(stores: Stores): string[] {
 	return stores.persistedStores.map(({ key }) => key);
 }
 
-/** Resolves to whether the empty state was saved. Rejects when a recovery value cannot be removed. */
+/**
+ * Resolves to whether the empty state was saved. Rejects when a recovery value cannot be
+ * removed.
+ */
 export async function resetAllData(stores: Stores, storage: KeyValueStorage): Promise<boolean> {
 	stores.persistedStores.forEach((store) => store.resetState());
 	const isSaved = await saveAllChanges(stores);

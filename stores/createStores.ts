@@ -17,7 +17,10 @@ export interface Stores extends PersistedStores {
 	persistedStores: KeyPersistence[];
 }
 
-/** Writes every key that has unsaved changes. Resolves to false, after an error toast, if one fails. */
+/**
+ * Writes every key that has unsaved changes. Resolves to false, after an error toast, if one
+ * fails.
+ */
 export async function saveAllChanges({ persistedStores, toasts }: Stores): Promise<boolean> {
 	const results = await Promise.allSettled(persistedStores.map((store) => store.saveChanges()));
 	const failedLabels = persistedStores

@@ -12,7 +12,10 @@ interface FormScrollViewProps {
 	children: ReactNode;
 }
 
-/** A padded column that scrolls, and keeps the focused field visible when the keyboard shrinks it. */
+/**
+ * A padded column that scrolls, and keeps the focused field visible when the keyboard shrinks
+ * it.
+ */
 export function FormScrollView({
 	scrollRef,
 	onScroll,

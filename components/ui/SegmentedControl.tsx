@@ -17,7 +17,10 @@ export interface SegmentedControlProps<Value> {
 	onChange: (value: Value) => void;
 }
 
-/** Switches between the views of a screen. For an input, use `SegmentedField`, which has a caption. */
+/**
+ * Switches between the views of a screen. For an input, use `SegmentedField`, which has a
+ * caption.
+ */
 export function SegmentedControl<Value>({
 	label,
 	options,

@@ -8,7 +8,9 @@ interface DisplayText {
 	text: string;
 }
 
-/** A string is shown when it, or the array that holds it, is in one of these fields of any table. */
+/**
+ * A string is shown when it, or the array that holds it, is in one of these fields of any table.
+ */
 const DISPLAY_FIELD_PATTERN =
 	/(\.(name|\w+Name|text|title|label|caption|notes|\w+Note|bases|\w+Bonuses|inputs|output)|^mercenaries\..*(type|skill))$/;
 

@@ -61,7 +61,9 @@ export interface RecipeTile {
 	link?: RecipeLink;
 }
 
-/** Records that one tile stands for: the higher tiers of a base, or the destinations of a portal. */
+/**
+ * Records that one tile stands for: the higher tiers of a base, or the destinations of a portal.
+ */
 export interface RecipeAlternatives {
 	caption: string;
 	links: (RecipeLink & { name: string })[];

@@ -83,7 +83,9 @@ export function isAllowedInOffhand(
 		: canDualWield(dataset, attack, weaponCode);
 }
 
-/** Two weapons and Whirlwind always use the one-handed animation, so they have no choice of grip. */
+/**
+ * Two weapons and Whirlwind always use the one-handed animation, so they have no choice of grip.
+ */
 export function canChooseGrip(
 	dataset: Dataset,
 	{ characterClass, skill }: Attack,

@@ -4,7 +4,10 @@ import type { RateKind, RateTable } from "@/data/types/breakpoints";
 import type { Dataset } from "@/data/types/dataset";
 import type { BreakpointInputs } from "./breakpointInputs";
 
-/** Lists a class's tables of one kind. The table of its wereform, which all classes share, is first. */
+/**
+ * Lists a class's tables of one kind. The table of its wereform, which all classes share, is
+ * first.
+ */
 export function listRateTables(
 	dataset: Dataset,
 	{ classId, form }: Pick<BreakpointInputs, "classId" | "form">,

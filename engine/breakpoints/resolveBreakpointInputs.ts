@@ -41,7 +41,9 @@ function resolveWeaponCode(
 	return weaponCode;
 }
 
-/** Falls back to an empty hand or, for a skill that needs two weapons, to a copy of the main one. */
+/**
+ * Falls back to an empty hand or, for a skill that needs two weapons, to a copy of the main one.
+ */
 function resolveOffhandCode(
 	dataset: Dataset,
 	attack: Attack,

@@ -24,7 +24,9 @@ function evaluateFormula(effect: EffectFormula, level: number): number {
 	}
 }
 
-/** Returns what `effect` adds to the skill speed bonus. A slow is negative, and `level` 0 is off. */
+/**
+ * Returns what `effect` adds to the skill speed bonus. A slow is negative, and `level` 0 is off.
+ */
 export function calculateEffectIas(effect: SpeedEffect, level: number): number {
 	if (level === 0) {
 		return 0;

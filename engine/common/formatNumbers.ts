@@ -1,7 +1,8 @@
 import memoize from "lodash/memoize";
 import type { NumberRange } from "@/data/types/game";
 
-// Constructing a formatter is a slow platform call on Hermes, so each is created once, on first use.
+// Constructing a formatter is a slow platform call on Hermes, so each is created once, on first
+// use.
 const getDecimalFormatter = memoize(
 	(maximumFractionDigits: number) => new Intl.NumberFormat("en-US", { maximumFractionDigits }),
 );

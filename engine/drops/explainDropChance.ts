@@ -69,7 +69,10 @@ function explainItemSelection(dataset: Dataset, item: Item, kill: Kill): string 
 	return `${eligibleCandidates.length} ${item.kind} items share this base here. This one has a weight of ${rarity} in ${totalRarity}.`;
 }
 
-/** Lists the steps from a kill to the chance of `itemId`. Each chance is for at least one per kill. */
+/**
+ * Lists the steps from a kill to the chance of `itemId`. Each chance is for at least one per
+ * kill.
+ */
 export function explainDropChance(
 	dataset: Dataset,
 	source: DropSource,

@@ -14,7 +14,9 @@ export function formatOdds(chance: number): string {
 	return `1 in ${formatNumber(denominator, denominator < 2 ? 2 : 1)}`;
 }
 
-/** Returns a percentage with three significant digits, such as "0.0562%". `chance` must exceed 0. */
+/**
+ * Returns a percentage with three significant digits, such as "0.0562%". `chance` must exceed 0.
+ */
 export function formatPercentage(chance: number): string {
 	const percent = chance * 100;
 	const fractionDigits = PERCENT_SIGNIFICANT_DIGITS - 1 - Math.floor(Math.log10(percent));

@@ -43,7 +43,9 @@ export interface Kill {
 	isCow: boolean;
 }
 
-/** Matches one unique or set item, one quality of a base, or (with neither field) the whole base. */
+/**
+ * Matches one unique or set item, one quality of a base, or (with neither field) the whole base.
+ */
 export interface DropTarget {
 	baseCode: string;
 	itemId?: string;

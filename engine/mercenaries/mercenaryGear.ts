@@ -40,7 +40,9 @@ function formatBaseLabel({ oneHandedOnly }: Mercenary, { category, slot }: BaseI
 	return oneHandedOnly && slot === "weapon" ? `One-handed ${label.toLowerCase()}` : label;
 }
 
-/** Returns the runewords that fit a base which `mercenary` can equip, each with only those bases. */
+/**
+ * Returns the runewords that fit a base which `mercenary` can equip, each with only those bases.
+ */
 export function filterMercenaryRunewords(
 	dataset: Dataset,
 	mercenary: Mercenary,

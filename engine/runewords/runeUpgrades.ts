@@ -36,7 +36,8 @@ export function listRuneRecipes(runes: Rune[], rune: Rune): UpgradeStep[] {
 }
 
 /**
- * Returns the fewest upgrades that turn `runeCounts` into at least `neededCounts`, lowest rune first,
+ * Returns the fewest upgrades that turn `runeCounts` into at least `neededCounts`, lowest rune
+ * first,
  * or null when there are none. Each rune's shortfall becomes a demand for the rune below it.
  */
 export function findUpgradeSteps(

@@ -77,7 +77,10 @@ function rankByName<Row>(documents: SearchDocument<Row>[], phrase: string): Sear
 	});
 }
 
-/** Matches a fallback keyword, or else a query such as "fcr shield" whose words are in several fields. */
+/**
+ * Matches a fallback keyword, or else a query such as "fcr shield" whose words are in several
+ * fields.
+ */
 function matchLoosely<Row>(
 	documents: SearchDocument<Row>[],
 	terms: SearchTerm[],

@@ -21,7 +21,9 @@ import {
 } from "@/engine/drops/rules/targetMatching";
 import type { DropSettings, DropTarget, Kill } from "@/engine/drops/types";
 
-/** The outcome of a sequence of picks. Indexes stop below `MAX_ITEMS_PER_KILL`, which is the cap. */
+/**
+ * The outcome of a sequence of picks. Indexes stop below `MAX_ITEMS_PER_KILL`, which is the cap.
+ */
 interface Summary {
 	/** Index k: the chance that the sequence creates exactly k items and none matches. */
 	noMatch: number[];

@@ -52,7 +52,8 @@ describe("calculated cases", () => {
 	);
 });
 
-// Another calculator's published figures. They are not committed, so only REFERENCE_DIRECTORY has them.
+// Another calculator's published figures. They are not committed, so only REFERENCE_DIRECTORY
+// has them.
 if (hasReferenceFile("drops-published.json")) {
 	describe("published cases", () => {
 		it.each(JSON.parse(readReferenceFile("drops-published.json")) as PublishedCase[])(

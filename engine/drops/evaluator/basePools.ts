@@ -7,7 +7,8 @@ import { getEntryChances } from "../rules/pickRules";
 
 /**
  * A tree of treasure classes collapsed to one distribution over bases. A tree qualifies when it
- * yields at most one item and nothing in it depends on the kill or the settings, which holds for the
+ * yields at most one item and nothing in it depends on the kill or the settings, which holds for
+ * the
  * long equipment, rune and potion chains.
  */
 export interface BasePool {

@@ -113,7 +113,10 @@ const getCompilerCache = memoizeByReference((_dataset: Dataset) =>
 	createLruCache<PlanCompiler>(MAX_CACHED_COMPILERS),
 );
 
-/** Returns a function that compiles a starting treasure class once and then returns the same plan. */
+/**
+ * Returns a function that compiles a starting treasure class once and then returns the same
+ * plan.
+ */
 export function getPlanCompiler(
 	dataset: Dataset,
 	context: DropContext,

@@ -23,7 +23,8 @@ function evaluateWithoutCap(plan: DropPlan, matchStep: StepMatcher): number {
 
 /**
  * Works backwards from the last pick. Index k of `laterChances` is the chance that the picks after
- * `plan` yield a match when k items exist before them. The result is the same for the picks from the
+ * `plan` yield a match when k items exist before them. The result is the same for the picks from
+ * the
  * start of `plan`. At `MAX_ITEMS_PER_KILL` items, past the last index, the chance is 0.
  */
 function prependPlan(plan: DropPlan, laterChances: number[], matchStep: StepMatcher): number[] {

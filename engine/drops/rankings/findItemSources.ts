@@ -24,7 +24,10 @@ export function* findItemSources(
 	return { ranking, unavailableReason: unavailableItem?.reason };
 }
 
-/** Returns the best bosses and super uniques, or the best of any kind when none of those qualifies. */
+/**
+ * Returns the best bosses and super uniques, or the best of any kind when none of those
+ * qualifies.
+ */
 export function getTopSources(ranking: RankedSources[], rowCount: number): RankedSources[] {
 	const namedMonsterRows = filterRanking(ranking, DEFAULT_SOURCE_FILTERS);
 	const rows =

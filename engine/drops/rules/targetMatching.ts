@@ -107,7 +107,10 @@ export function resolveQualityRolls(
 	}));
 }
 
-/** Returns the chance that one dropped item of the base matches. The first success ends the rolls. */
+/**
+ * Returns the chance that one dropped item of the base matches. The first success ends the
+ * rolls.
+ */
 export function getMatchChance(
 	matcher: BaseMatcher,
 	rolls: QualityRoll[],

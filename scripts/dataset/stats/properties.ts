@@ -1,7 +1,9 @@
 import range from "lodash/range";
 import { getNumber, getText, type TableRow } from "../tables/tableRow";
 
-/** One bonus as the item tables store it. The meaning of the last three fields depends on `code`. */
+/**
+ * One bonus as the item tables store it. The meaning of the last three fields depends on `code`.
+ */
 export interface Property {
 	code: string;
 	param: string;

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
+import { LevelFilterField } from "@/components/game/items/LevelFilterField";
 import { RuneStone } from "@/components/game/runes/RuneStone";
 import { CheckboxRow } from "@/components/ui/CheckboxRow";
 import { ChipSelect } from "@/components/ui/ChipSelect";
 import { FieldErrorList } from "@/components/ui/FieldErrorList";
 import { Grid } from "@/components/ui/Grid";
-import { NumberField } from "@/components/ui/NumberField";
 import { createOptions } from "@/components/ui/options";
 import { PickerField } from "@/components/ui/PickerField";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -53,11 +53,10 @@ export function RunewordFilterFields({ form }: RunewordFilterFieldsProps): React
 					isExpanded={runePicker.isOpen}
 					onPress={runePicker.onToggle}
 				/>
-				<NumberField
-					label="Max required level"
-					placeholder="Any"
+				<LevelFilterField
+					bound="max"
 					value={draft.maxLevel}
-					isInvalid={errors.maxLevel !== undefined}
+					error={errors.maxLevel}
 					onChange={(maxLevel) => updateInputs({ maxLevel })}
 				/>
 			</Grid>

@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { ChipSelect } from "@/components/ui/ChipSelect";
 import { FieldErrorList } from "@/components/ui/FieldErrorList";
 import { Grid } from "@/components/ui/Grid";
-import { NumberField } from "@/components/ui/NumberField";
 import { createOptions } from "@/components/ui/options";
 import { SLOT_LABELS, TIER_LABELS } from "@/data/labels";
 import { SLOTS, TIERS } from "@/data/types/catalogue";
 import type { ItemFilters } from "@/engine/items/filterItems";
 import type { ValidatedInputs } from "@/hooks/useValidatedInputs";
+import { LevelFilterField } from "./LevelFilterField";
 
 const SLOT_OPTIONS = createOptions(SLOTS, SLOT_LABELS);
 const TIER_OPTIONS = createOptions(TIERS, TIER_LABELS);
@@ -33,18 +33,16 @@ export function ItemFilterFields({ form }: ItemFilterFieldsProps): ReactElement 
 				onChange={(tier) => updateInputs({ tier })}
 			/>
 			<Grid columnCount={2}>
-				<NumberField
-					label="Min required level"
-					placeholder="Any"
+				<LevelFilterField
+					bound="min"
 					value={draft.minLevel}
-					isInvalid={errors.minLevel !== undefined}
+					error={errors.minLevel}
 					onChange={(minLevel) => updateInputs({ minLevel })}
 				/>
-				<NumberField
-					label="Max required level"
-					placeholder="Any"
+				<LevelFilterField
+					bound="max"
 					value={draft.maxLevel}
-					isInvalid={errors.maxLevel !== undefined}
+					error={errors.maxLevel}
 					onChange={(maxLevel) => updateInputs({ maxLevel })}
 				/>
 			</Grid>

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { expect, type Locator, type Page } from "@playwright/test";
 import escapeRegExp from "lodash/escapeRegExp";
 
@@ -110,4 +111,10 @@ export async function goBack(page: Page): Promise<void> {
 		.getByRole("link", { name: /back$/ })
 		.or(page.getByRole("button", { name: /back$/ }))
 		.click();
+}
+
+export async function exportBackup(page: Page): Promise<string> {
+	const download = page.waitForEvent("download");
+	await pressButton(page, "Backup");
+	return readFile(await (await download).path(), "utf8");
 }

@@ -1,12 +1,5 @@
-import { readFile } from "node:fs/promises";
-import { expect, test, type Page } from "@playwright/test";
-import { getVisibleText, openApp, openTab, pickFile, pressButton } from "../actions";
-
-async function exportBackup(page: Page): Promise<string> {
-	const download = page.waitForEvent("download");
-	await pressButton(page, "Backup");
-	return readFile(await (await download).path(), "utf8");
-}
+import { expect, test } from "@playwright/test";
+import { exportBackup, getVisibleText, openApp, openTab, pickFile, pressButton } from "../actions";
 
 function removeExportTime(backupText: string): string {
 	return backupText.replace(/"exportedAt".*/, "");
